@@ -1,0 +1,11 @@
+package: api
+output: types.gen.go
+generate:
+  models: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  additional-initialisms: [VIN, MIME, IDs]
+  nullable-type: true
+  skip-prune: true
