@@ -1,0 +1,27 @@
+package controller
+
+import (
+	"io"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"coachline.app/backend/api"
+	"coachline.app/backend/internal/historyfile"
+
+	"github.com/google/uuid"
+)
+
+func (c *Controller) ImportServiceEntries(ctx *gin.Context) error {
+	vehicleID, err := uuid.Parse(ctx.Param("vehicleId"))
+	if err != nil {
+		return err
+	}
+	var params api.ImportServiceEntriesParams
+	if err := ctx.ShouldBindQuery(&params); err != nil {
+		return err
+	}
+	return handleUpload(ctx, historyfile.MaxFileBytes, http.StatusOK, func(content *io.SectionReader) (api.EntryImport, error) {
+		return c.Garage.ImportEntries(ctx.Request.Context(), getScope(ctx, vehicleID), content, params)
+	})
+}

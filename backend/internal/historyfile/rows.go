@@ -1,0 +1,150 @@
+package historyfile
+
+import (
+	"bytes"
+	"encoding/csv"
+	"errors"
+	"io"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"github.com/gabriel-vasile/mimetype"
+	"github.com/samber/lo"
+	"github.com/xuri/excelize/v2"
+	"golang.org/x/text/encoding"
+	"golang.org/x/text/encoding/charmap"
+	unicodeencoding "golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
+	"golang.org/x/text/unicode/norm"
+
+	"coachline.app/backend/internal/apperror"
+)
+
+const (
+	maxColumnCount   = 200
+	maxUnzippedBytes = 64 << 20
+)
+
+var lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+
+// row is a non-empty line of the file.
+type row struct {
+	line  int
+	cells []string
+}
+
+// sheet holds the rows of a CSV file or of a workbook's active sheet.
+type sheet struct {
+	rows          []row
+	uses1904Epoch bool
+}
+
+func readSheet(content []byte) (sheet, error) {
+	detected := mimetype.Detect(content)
+	switch {
+	case detected.Extension() == ".xlsx" || detected.Extension() == ".zip":
+		return readWorkbook(content)
+	case strings.HasPrefix(detected.String(), "text/"):
+		return readDelimitedText(content)
+	}
+	return sheet{}, newUnreadableError(errors.New("its type is " + detected.String()))
+}
+
+func newUnreadableError(cause error) error {
+	return apperror.New(apperror.UnsupportedType, "import_unreadable", "the file is not a CSV or .xlsx table: %s", cause)
+}
+
+// readDelimitedText parses content with the delimiter that yields the most known headers.
+func readDelimitedText(content []byte) (sheet, error) {
+	// Excel saves CSV as UTF-8 or as Windows-1252, and "Unicode text" with a byte order mark.
+	charset := lo.Ternary[encoding.Encoding](utf8.Valid(content), unicodeencoding.UTF8, charmap.Windows1252)
+	decoded, _, err := transform.Bytes(unicodeencoding.BOMOverride(charset.NewDecoder()), content)
+	if err != nil {
+		return sheet{}, newUnreadableError(err)
+	}
+	text := lineEndReplacer.Replace(string(decoded))
+
+	var best sheet
+	bestScore := -1
+	for _, delimiter := range ",;\t" {
+		candidate, parseErr := parseDelimitedText(text, delimiter)
+		if score := candidate.scoreStructure(); score > bestScore {
+			best, bestScore, err = candidate, score, parseErr
+		}
+	}
+	return best, err
+}
+
+func parseDelimitedText(text string, delimiter rune) (sheet, error) {
+	reader := csv.NewReader(strings.NewReader(text))
+	reader.Comma = delimiter
+	reader.FieldsPerRecord = -1
+	reader.TrimLeadingSpace = delimiter != '\t'
+
+	var result sheet
+	for !result.isFull() {
+		cells, err := reader.Read()
+		if parseErr, ok := errors.AsType[*csv.ParseError](err); ok {
+			return result, apperror.New(apperror.Invalid, "import_bad_quote", "%s", err).WithParam("line", parseErr.StartLine)
+		}
+		if errors.Is(err, io.EOF) {
+			break
+		}
+		line, _ := reader.FieldPos(0)
+		result.addRow(line, cells)
+	}
+	return result, nil
+}
+
+func readWorkbook(content []byte) (sheet, error) {
+	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxUnzippedBytes})
+	if err != nil {
+		return sheet{}, newUnreadableError(err)
+	}
+	defer workbook.Close()
+	properties, propertiesErr := workbook.GetWorkbookProps()
+	rows, err := workbook.Rows(workbook.GetSheetName(workbook.GetActiveSheetIndex()))
+	if err := errors.Join(propertiesErr, err); err != nil {
+		return sheet{}, newUnreadableError(err)
+	}
+	defer rows.Close()
+
+	result := sheet{uses1904Epoch: lo.FromPtr(properties.Date1904)}
+	for line := 1; rows.Next() && !result.isFull(); line++ {
+		cells, err := rows.Columns(excelize.Options{RawCellValue: true})
+		if err != nil {
+			return sheet{}, newUnreadableError(err)
+		}
+		result.addRow(line, cells)
+	}
+	return result, nil
+}
+
+// isFull reports that the sheet exceeds the row limit wherever its header is.
+func (s *sheet) isFull() bool {
+	return len(s.rows) > maxRowCount+headerSearchRows
+}
+
+func (s *sheet) addRow(line int, cells []string) {
+	cells = lo.Map(lo.Slice(cells, 0, maxColumnCount), func(cell string, _ int) string { return cleanCell(cell) })
+	if cells = lo.DropRightWhile(cells, lo.IsEmpty); len(cells) > 0 {
+		s.rows = append(s.rows, row{line: line, cells: cells})
+	}
+}
+
+func (r row) getCell(columnIndex int) string {
+	if columnIndex < 0 || columnIndex >= len(r.cells) {
+		return ""
+	}
+	return r.cells[columnIndex]
+}
+
+func cleanCell(cell string) string {
+	return strings.TrimSpace(strings.Map(func(character rune) rune {
+		if unicode.IsControl(character) && character != '\n' && character != '\t' {
+			return -1
+		}
+		return character
+	}, norm.NFC.String(cell)))
+}
