@@ -1,0 +1,36 @@
+import { Text as NativeText } from "react-native";
+
+import { useTheme } from "../context/ThemeContext";
+import { typography } from "../theme/metrics";
+
+// Titles are already large, so they grow less with the system font size.
+const MAX_FONT_SCALES = { display: 1.3, title: 1.5 };
+
+/** `variant` is a key of `typography`, and `color` a key of the palette. */
+export const Text = ({
+	variant = "body",
+	color = "text",
+	align,
+	flex,
+	style,
+	...props
+}) => {
+	const { colors } = useTheme();
+	return (
+		<NativeText
+			maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+			style={[
+				typography[variant],
+				{ color: colors[color], textAlign: align, flex, flexShrink: 1 },
+				style,
+			]}
+			{...props}
+		/>
+	);
+};
+
+export const Caption = props => <Text variant="caption" color="textVariant" {...props} />;
+
+export const Overline = props => (
+	<Text variant="overline" color="textVariant" {...props} />
+);

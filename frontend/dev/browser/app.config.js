@@ -1,0 +1,3 @@
+const { name, slug, userInterfaceStyle } = require("../../app.config");
+
+module.exports = { name, slug, userInterfaceStyle, platforms: ["web"] };

@@ -1,0 +1,31 @@
+/* The closest desktop fonts to the phones' system fonts. Icons set their own family. */
+body [dir],
+body input,
+body textarea {
+	font-family: -apple-system, Inter, Roboto, system-ui, sans-serif;
+}
+
+/* A field's box already shows focus. */
+input:focus,
+textarea:focus {
+	outline: none;
+}
+
+textarea {
+	field-sizing: content;
+}
+
+* {
+	scrollbar-width: none;
+}
+
+.notification {
+	position: fixed;
+	inset: 8px 70px auto;
+	padding: 12px 16px;
+	border-radius: 18px;
+	font: 600 14px/1.4 system-ui;
+	color: #f5f3ee;
+	background: #16213a;
+	cursor: pointer;
+}

@@ -1,0 +1,1 @@
+export const isPublished = listing => ["active", "reserved"].includes(listing.state);
