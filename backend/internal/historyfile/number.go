@@ -50,7 +50,8 @@ func listReadings(number string) map[api.DecimalMark]decimal.Decimal {
 	readings := map[api.DecimalMark]decimal.Decimal{}
 	for mark, pattern := range numberPatterns {
 		match := pattern.FindStringSubmatch(number)
-		if match == nil {
+		// A number with an exponent has no grouping: "9.135E+03" is 9135.
+		if match == nil || strings.ContainsAny(match[2], "eE") && nonDigitPattern.MatchString(match[1]) {
 			continue
 		}
 		value, err := decimal.NewFromString(nonDigitPattern.ReplaceAllString(match[1], "") + strings.Replace(match[2], ",", ".", 1))

@@ -60,8 +60,7 @@ func Parse(content io.Reader, options Options) (api.EntryImport, error) {
 	case len(p.rows) == 0:
 		return api.EntryImport{}, apperror.New(apperror.Invalid, "import_empty", "the file has no data rows")
 	case len(p.rows) > maxRowCount:
-		return api.EntryImport{}, apperror.New(apperror.TooLarge, "import_too_many_rows", "the file exceeds %d rows", maxRowCount).
-			WithParam("limit", maxRowCount)
+		return api.EntryImport{}, newTooManyRowsError()
 	case headerIndex >= 0:
 		p.header = table.rows[headerIndex]
 	}

@@ -1,7 +1,6 @@
 package historyfile
 
 import (
-	"bytes"
 	"encoding/csv"
 	"errors"
 	"io"
@@ -11,7 +10,6 @@ import (
 
 	"github.com/gabriel-vasile/mimetype"
 	"github.com/samber/lo"
-	"github.com/xuri/excelize/v2"
 	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/charmap"
 	unicodeencoding "golang.org/x/text/encoding/unicode"
@@ -22,8 +20,9 @@ import (
 )
 
 const (
-	maxColumnCount   = 200
-	maxUnzippedBytes = 64 << 20
+	maxColumnCount = 200
+	// maxCellCount bounds the parser's memory, which is about 100 bytes per delimiter.
+	maxCellCount = 1_000_000
 )
 
 var lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
@@ -55,6 +54,11 @@ func newUnreadableError(cause error) error {
 	return apperror.New(apperror.UnsupportedType, "import_unreadable", "the file is not a CSV or .xlsx table: %s", cause)
 }
 
+func newTooManyRowsError() error {
+	return apperror.New(apperror.TooLarge, "import_too_many_rows", "the file exceeds %d rows or %d cells", maxRowCount, maxCellCount).
+		WithParam("limit", maxRowCount)
+}
+
 // readDelimitedText parses content with the delimiter that yields the most known headers.
 func readDelimitedText(content []byte) (sheet, error) {
 	// Excel saves CSV as UTF-8 or as Windows-1252, and "Unicode text" with a byte order mark.
@@ -68,6 +72,9 @@ func readDelimitedText(content []byte) (sheet, error) {
 	var best sheet
 	bestScore := -1
 	for _, delimiter := range ",;\t" {
+		if strings.Count(text, string(delimiter)) > maxCellCount {
+			return sheet{}, newTooManyRowsError()
+		}
 		candidate, parseErr := parseDelimitedText(text, delimiter)
 		if score := candidate.scoreStructure(); score > bestScore {
 			best, bestScore, err = candidate, score, parseErr
@@ -92,30 +99,6 @@ func parseDelimitedText(text string, delimiter rune) (sheet, error) {
 			break
 		}
 		line, _ := reader.FieldPos(0)
-		result.addRow(line, cells)
-	}
-	return result, nil
-}
-
-func readWorkbook(content []byte) (sheet, error) {
-	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxUnzippedBytes})
-	if err != nil {
-		return sheet{}, newUnreadableError(err)
-	}
-	defer workbook.Close()
-	properties, propertiesErr := workbook.GetWorkbookProps()
-	rows, err := workbook.Rows(workbook.GetSheetName(workbook.GetActiveSheetIndex()))
-	if err := errors.Join(propertiesErr, err); err != nil {
-		return sheet{}, newUnreadableError(err)
-	}
-	defer rows.Close()
-
-	result := sheet{uses1904Epoch: lo.FromPtr(properties.Date1904)}
-	for line := 1; rows.Next() && !result.isFull(); line++ {
-		cells, err := rows.Columns(excelize.Options{RawCellValue: true})
-		if err != nil {
-			return sheet{}, newUnreadableError(err)
-		}
 		result.addRow(line, cells)
 	}
 	return result, nil

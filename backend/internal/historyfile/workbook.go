@@ -1,0 +1,74 @@
+package historyfile
+
+import (
+	"bytes"
+	"errors"
+	"strconv"
+	"strings"
+
+	"github.com/samber/lo"
+	"github.com/xuri/excelize/v2"
+)
+
+// maxWorkbookBytes bounds both the unzipped XML and the text that shared strings expand to.
+const maxWorkbookBytes = 64 << 20
+
+func readWorkbook(content []byte) (sheet, error) {
+	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxWorkbookBytes})
+	if err != nil {
+		return sheet{}, newUnreadableError(err)
+	}
+	defer workbook.Close()
+	result, err := readActiveSheet(workbook)
+	if err != nil {
+		return sheet{}, newUnreadableError(err)
+	}
+	return result, nil
+}
+
+// readActiveSheet streams the sheet twice, once for stored values and once for displayed ones.
+func readActiveSheet(workbook *excelize.File) (sheet, error) {
+	name := workbook.GetSheetName(workbook.GetActiveSheetIndex())
+	properties, propertiesErr := workbook.GetWorkbookProps()
+	storedRows, storedErr := workbook.Rows(name)
+	displayedRows, displayedErr := workbook.Rows(name)
+	if err := errors.Join(propertiesErr, storedErr, displayedErr); err != nil {
+		return sheet{}, err
+	}
+	defer storedRows.Close()
+	defer displayedRows.Close()
+
+	result := sheet{uses1904Epoch: lo.FromPtr(properties.Date1904)}
+	textBytes := 0
+	for line := 1; storedRows.Next() && displayedRows.Next() && !result.isFull(); line++ {
+		stored, err := storedRows.Columns(excelize.Options{RawCellValue: true})
+		if err != nil {
+			return sheet{}, err
+		}
+		if textBytes += lo.SumBy(stored, func(cell string) int { return len(cell) + 1 }); textBytes > maxWorkbookBytes {
+			return sheet{}, errors.New("its text exceeds 64 MiB")
+		}
+		displayed, err := displayedRows.Columns()
+		if err != nil {
+			return sheet{}, err
+		}
+		result.addRow(line, lo.ZipBy2(stored, displayed, convertCell))
+	}
+	return result, storedRows.Error()
+}
+
+// convertCell returns the stored value, with the currency or distance unit that its
+// number format displays.
+func convertCell(stored, displayed string) string {
+	if _, err := strconv.ParseFloat(stored, 64); err != nil || stored == displayed {
+		return stored
+	}
+	// The cell is a number. A fourth decimal stops its point from being read as grouping.
+	if _, decimals, _ := strings.Cut(stored, "."); len(decimals) == 3 {
+		stored += "0"
+	}
+	if _, label := splitQuantity(displayed); parseCurrency(label, "") != "" || parseUnit(label) != "" {
+		return stored + " " + strings.TrimSpace(label)
+	}
+	return stored
+}
