@@ -2,10 +2,12 @@ package media
 
 import (
 	"errors"
+	"fmt"
 	"io"
 	"math"
 	"os"
 	"slices"
+	"strings"
 
 	"github.com/abema/go-mp4"
 
@@ -17,14 +19,19 @@ const maxVideoSeconds = 180
 // maxMovieBoxBytes bounds the sample tables that are read into memory.
 const maxMovieBoxBytes = 4 << 20
 
-// metadataBoxTypes hold user data, QuickTime keys and XMP, any of which can hold a location.
-var metadataBoxTypes = []mp4.BoxType{mp4.BoxTypeUdta(), mp4.BoxTypeMeta(), mp4.StrToBoxType("uuid"), mp4.BoxTypeFree()}
+// maxBoxCount bounds the work for a file that consists of empty boxes.
+const maxBoxCount = 10_000
+
+// playbackBoxTypes are the boxes that a player needs. Any other box, such as user data,
+// XMP or a vendor's own, can hold a location.
+var playbackBoxTypes = strings.Fields("ftyp mdat moov mvhd trak tkhd tapt edts mdia mdhd hdlr minf")
 
 type byteRange struct{ offset, length uint64 }
 
 // videoLayout lists the parts of a video that sanitizeVideo erases.
 type videoLayout struct {
 	durationSeconds float64
+	boxCount        int
 	mediaTrackCount int
 	erasedBoxes     []mp4.BoxInfo
 	erasedSamples   []byteRange
@@ -80,11 +87,14 @@ func readVideoLayout(reader io.ReadSeeker, fileSize uint64) (videoLayout, error)
 
 func (l *videoLayout) addBox(reader io.ReadSeeker, handle *mp4.ReadHandle) error {
 	box := handle.BoxInfo
+	l.boxCount++
 	switch depth := len(handle.Path); {
-	case slices.Contains(metadataBoxTypes, box.Type):
-		l.erasedBoxes = append(l.erasedBoxes, box)
+	case l.boxCount > maxBoxCount:
+		return fmt.Errorf("the file has more than %d boxes", maxBoxCount)
 	case box.Type == mp4.BoxTypeMoof():
 		return errors.New("fragmented MP4 is not supported")
+	case !slices.Contains(playbackBoxTypes, string(box.Type[:])):
+		l.erasedBoxes = append(l.erasedBoxes, box)
 	case box.Type == mp4.BoxTypeMoov() && box.Size > maxMovieBoxBytes:
 		return errors.New("the moov box exceeds 4 MiB")
 	case box.Type == mp4.BoxTypeMoov() && depth == 1, box.Type == mp4.BoxTypeMdia() && depth == 3:
