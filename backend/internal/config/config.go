@@ -7,7 +7,9 @@ import (
 	"net/mail"
 	"net/netip"
 	"net/url"
+	"reflect"
 	"slices"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/samber/lo"
@@ -49,7 +51,7 @@ type Limits struct {
 // SMTP holds the settings of the outgoing mail server.
 type SMTP struct {
 	Host     string `env:"SMTP_HOST,notEmpty"`
-	Port     int    `env:"SMTP_PORT,notEmpty"`
+	Port     uint16 `env:"SMTP_PORT,notEmpty"`
 	TLS      string `env:"SMTP_TLS" envDefault:"starttls"`
 	Username string `env:"SMTP_USERNAME"`
 	Password string `env:"SMTP_PASSWORD"`
@@ -67,6 +69,9 @@ type Production struct {
 // ParseProduction reads environment and names every missing or weak value.
 func ParseProduction(environment map[string]string) (Production, error) {
 	cfg, err := env.ParseAsWithOptions[Production](env.Options{Environment: environment})
+	if aggregate, ok := errors.AsType[env.AggregateError](err); ok {
+		err = errors.Join(lo.Map(aggregate.Errors, func(cause error, _ int) error { return nameVariable(cause) })...)
+	}
 	if err != nil {
 		return Production{}, err
 	}
@@ -79,6 +84,18 @@ func ParseProduction(environment map[string]string) (Production, error) {
 // GetDefaultLimits returns the limits that apply when the environment sets none.
 func GetDefaultLimits() Limits {
 	return env.Must(env.ParseAsWithOptions[Limits](env.Options{Environment: map[string]string{}}))
+}
+
+// nameVariable replaces the Go field name in a parse error with the variable's name.
+func nameVariable(err error) error {
+	parseError, _ := errors.AsType[env.ParseError](err)
+	for _, structType := range []reflect.Type{reflect.TypeFor[Production](), reflect.TypeFor[SMTP]()} {
+		if field, isFound := structType.FieldByName(parseError.Name); isFound {
+			name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+			return fmt.Errorf("parse %s: %w", name, parseError.Err)
+		}
+	}
+	return err
 }
 
 func validateServer(cfg Config) error {

@@ -23,7 +23,7 @@ type SMTPMailer struct {
 
 // NewSMTPMailer returns a mailer for the server in cfg. It does not connect.
 func NewSMTPMailer(cfg config.SMTP) (*SMTPMailer, error) {
-	options := []gomail.Option{gomail.WithPort(cfg.Port), gomail.WithTimeout(sendTimeout)}
+	options := []gomail.Option{gomail.WithPort(int(cfg.Port)), gomail.WithTimeout(sendTimeout)}
 	switch cfg.TLS {
 	case "tls":
 		options = append(options, gomail.WithSSL())
