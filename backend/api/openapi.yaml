@@ -18,6 +18,8 @@ paths:
       responses:
         "204":
           description: The process is running.
+        default:
+          $ref: "#/components/responses/Error"
   /readyz:
     get:
       operationId: getReadiness
@@ -423,7 +425,7 @@ paths:
     delete:
       operationId: deleteDocument
       tags: [garage]
-      summary: Deletes the document and detaches it from entries.
+      summary: Deletes the document and detaches it from entries, which lose their verified flag.
       responses:
         "204":
           description: The document is deleted.
@@ -1251,6 +1253,7 @@ paths:
       parameters:
         - name: kind
           in: query
+          description: Both kinds are listed when omitted.
           schema: {$ref: "#/components/schemas/ListingKind"}
         - $ref: "#/components/parameters/SearchText"
         - $ref: "#/components/parameters/BrandFilter"
@@ -1895,7 +1898,7 @@ components:
     Name:
       type: string
       maxLength: 120
-      pattern: '\S'
+      pattern: '[^\s\p{Z}\x0b\x85]'
     ShortText:
       type: string
       maxLength: 120
@@ -2062,7 +2065,7 @@ components:
     SentAt:
       type: string
       format: date-time
-      description: Device time of the request, which cancels the clock error in `editedAt`.
+      description: Device time of this attempt, set again on each retry. It cancels the clock error in `editedAt`.
     VehicleAccess:
       type: string
       description: The caller's access, as owner or through a grant.
@@ -3503,7 +3506,7 @@ components:
     RequiredText:
       type: string
       maxLength: 10000
-      pattern: '\S'
+      pattern: '[^\s\p{Z}\x0b\x85]'
     ConversationCreate:
       type: object
       required: [listingId, text]

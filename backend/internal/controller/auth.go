@@ -8,7 +8,7 @@ import (
 )
 
 func (c *Controller) RequestSignInCode(ctx context.Context, request server.RequestSignInCodeRequestObject) (server.RequestSignInCodeResponseObject, error) {
-	return server.RequestSignInCode204Response{}, c.Auth.RequestCode(ctx, *request.Body, getClientIP(ctx))
+	return server.RequestSignInCode204Response{}, c.Auth.RequestCode(ctx, *request.Body, getClientNetwork(ctx))
 }
 
 func (c *Controller) VerifySignInCode(ctx context.Context, request server.VerifySignInCodeRequestObject) (server.VerifySignInCodeResponseObject, error) {

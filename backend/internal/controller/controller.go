@@ -53,8 +53,8 @@ func getScope(ctx context.Context, vehicleID uuid.UUID) garage.Scope {
 	return garage.Scope{UserID: getUser(ctx).ID, VehicleID: vehicleID}
 }
 
-func getClientIP(ctx context.Context) string {
-	return ctx.Value(gin.ContextKey).(*gin.Context).ClientIP()
+func getClientNetwork(ctx context.Context) string {
+	return middleware.GetClientNetwork(ctx.Value(gin.ContextKey).(*gin.Context))
 }
 
 func newPageRequest(cursor *string, limit *int) database.PageRequest {

@@ -1,6 +1,7 @@
 package database
 
 import (
+	"bytes"
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
@@ -43,21 +44,25 @@ type Keyset[T any] struct {
 
 // FindPage returns the rows of query that follow request.Cursor in the keyset's order.
 func (k Keyset[T]) FindPage(query *gorm.DB, request PageRequest) (Page[T], error) {
-	query, err := k.SeekCursor(query, request.Cursor)
+	query, err := k.SelectPage(query, request)
 	if err != nil {
 		return Page[T]{}, err
 	}
-	rows, err := FindAll[T](query.Order(k.BuildOrderClause()).Limit(request.GetSize()+1), "page")
+	rows, err := FindAll[T](query, "page")
 	if err != nil {
 		return Page[T]{}, err
 	}
-	return k.BuildPage(rows, request.GetSize())
+	return k.buildPage(rows, request.GetSize())
 }
 
-// BuildOrderClause returns the keyset's order as the argument of ORDER BY.
-func (k Keyset[T]) BuildOrderClause() string {
+// SelectPage restricts query to the requested page and the first row of the next one.
+func (k Keyset[T]) SelectPage(query *gorm.DB, request PageRequest) (*gorm.DB, error) {
+	query, err := k.SeekCursor(query, request.Cursor)
+	if err != nil {
+		return nil, err
+	}
 	direction := lo.Ternary(k.Ascending, " ASC", " DESC")
-	return strings.Join(k.Columns, direction+", ") + direction
+	return query.Order(strings.Join(k.Columns, direction+", ") + direction).Limit(request.GetSize() + 1), nil
 }
 
 // SeekCursor restricts query to the rows after cursor.
@@ -73,8 +78,8 @@ func (k Keyset[T]) SeekCursor(query *gorm.DB, cursor *string) (*gorm.DB, error) 
 	return query.Where(fmt.Sprintf("(%s) %s ?", strings.Join(k.Columns, ", "), operator), values), nil
 }
 
-// BuildPage cuts rows to pageSize. A row beyond pageSize means that a next page exists.
-func (k Keyset[T]) BuildPage(rows []T, pageSize int) (Page[T], error) {
+// buildPage cuts rows to pageSize. A row beyond pageSize means that a next page exists.
+func (k Keyset[T]) buildPage(rows []T, pageSize int) (Page[T], error) {
 	if len(rows) <= pageSize {
 		return Page[T]{Rows: rows, NextCursor: nullable.NewNullNullable[string]()}, nil
 	}
@@ -92,8 +97,11 @@ func decodeCursor(cursor string) ([]string, error) {
 	if err != nil {
 		return nil, err
 	}
+	decoder := json.NewDecoder(bytes.NewReader(encoded))
+	// A float64 would print 1234567 with an exponent, which is not a valid integer.
+	decoder.UseNumber()
 	var values []any
-	if err := json.Unmarshal(encoded, &values); err != nil {
+	if err := decoder.Decode(&values); err != nil {
 		return nil, err
 	}
 	return MapRows(values, func(value any) string { return fmt.Sprint(value) }), nil

@@ -14,12 +14,10 @@ const principalKey = "principal"
 // Authenticate resolves the bearer token. A request without one continues as a guest.
 func Authenticate(service *auth.Service) gin.HandlerFunc {
 	return func(c *gin.Context) {
-		header := c.GetHeader("Authorization")
-		if header == "" {
+		if c.GetHeader("Authorization") == "" {
 			return
 		}
-		_, token, _ := strings.Cut(header, " ")
-		principal, err := service.AuthenticateToken(c.Request.Context(), token)
+		principal, err := service.AuthenticateToken(c.Request.Context(), getBearerToken(c))
 		if err != nil {
 			AbortWithError(c, err)
 			return
@@ -32,4 +30,9 @@ func Authenticate(service *auth.Service) gin.HandlerFunc {
 func GetPrincipal(ctx context.Context) auth.Principal {
 	principal, _ := ctx.Value(principalKey).(auth.Principal)
 	return principal
+}
+
+func getBearerToken(c *gin.Context) string {
+	_, token, _ := strings.Cut(c.GetHeader("Authorization"), " ")
+	return token
 }

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"net"
 	"net/http"
 	"runtime/debug"
 	"syscall"
@@ -49,6 +50,7 @@ func AbortWithError(c *gin.Context, err error) {
 	}
 	appError := classifyError(err)
 	status := statusByKind[appError.Kind]
+	c.Writer.Header().Del("Content-Disposition")
 	c.Header("Content-Type", "application/problem+json")
 	c.JSON(status, api.Problem{
 		Title:  http.StatusText(status),
@@ -75,7 +77,7 @@ func classifyError(err error) *apperror.Error {
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		sqlState = pgError.Code
 	}
-	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+
 	switch {
 	case pgerrcode.IsDataException(sqlState):
 		return apperror.New(apperror.Invalid, "invalid_value", "a value is out of range or contains a NUL byte or invalid UTF-8")
@@ -83,9 +85,17 @@ func classifyError(err error) *apperror.Error {
 		return apperror.New(apperror.Malformed, "request_cancelled", "the client closed the connection")
 	case errors.Is(err, syscall.ENOSPC), errors.Is(err, syscall.EDQUOT):
 		return apperror.New(apperror.StorageFull, "server_storage_full", "the server has no free disk space")
-	case isConnectError, pgerrcode.IsOperatorIntervention(sqlState), pgerrcode.IsTransactionRollback(sqlState),
-		errors.Is(err, driver.ErrBadConn), errors.Is(err, io.ErrUnexpectedEOF), errors.Is(err, context.DeadlineExceeded):
+	case pgerrcode.IsTransactionRollback(sqlState), sqlState == pgerrcode.ForeignKeyViolation:
+		return apperror.New(apperror.Unavailable, "unavailable", "a concurrent request changed the same records; retry the request")
+	case isConnectionError(err), pgerrcode.IsOperatorIntervention(sqlState), pgerrcode.IsInsufficientResources(sqlState):
 		return apperror.New(apperror.Unavailable, "unavailable", "the database is unavailable; retry the request")
 	}
 	return apperror.New(apperror.Internal, "internal_error", "the server failed; X-Request-Id identifies the log entry")
+}
+
+func isConnectionError(err error) bool {
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isConnectError || isNetworkError || errors.Is(err, driver.ErrBadConn) || errors.Is(err, pgconn.ErrConnClosed) ||
+		errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.DeadlineExceeded)
 }

@@ -10,7 +10,7 @@ import (
 )
 
 // nonBlankPattern is the contract's pattern for text that must not be blank.
-const nonBlankPattern = `\S`
+const nonBlankPattern = `[^\s\p{Z}\x0b\x85]`
 
 // collectFieldErrors returns the first schema violation in err for each top-level field.
 func collectFieldErrors(err error) []api.FieldError {

@@ -2,6 +2,7 @@ package middleware
 
 import (
 	"fmt"
+	"net/netip"
 	"strconv"
 	"time"
 
@@ -11,6 +12,7 @@ import (
 
 	"coachline.app/backend/internal/apperror"
 	"coachline.app/backend/internal/config"
+	"coachline.app/backend/internal/service/auth"
 )
 
 // NewRateLimitStore returns buckets of RequestBurst tokens that refill at RequestsPerSecond.
@@ -27,13 +29,15 @@ func NewRateLimitStore(limits config.Limits) (limiter.Store, error) {
 	return store, nil
 }
 
-// LimitRate limits requests per user, and per IP address for guests.
-func LimitRate(store limiter.Store) gin.HandlerFunc {
+// LimitRate limits requests per user, and per client network without a signed token.
+// It runs before Authenticate, so that a refused request costs no query.
+func LimitRate(store limiter.Store, sessions *auth.Service) gin.HandlerFunc {
 	return func(c *gin.Context) {
-		user := GetPrincipal(c).User
-		key := user.ID.String()
-		if user.IsGuest() {
-			key = c.ClientIP()
+		key := GetClientNetwork(c)
+		if token := getBearerToken(c); token != "" {
+			if claims, err := sessions.ParseToken(token); err == nil {
+				key = claims.Subject
+			}
 		}
 		burst, _, resetNanoseconds, isAllowed, err := store.Take(c.Request.Context(), key)
 		if err != nil {
@@ -46,4 +50,14 @@ func LimitRate(store limiter.Store) gin.HandlerFunc {
 			AbortWithError(c, apperror.New(apperror.RateLimited, "rate_limited", "the burst limit of %d requests is reached", burst))
 		}
 	}
+}
+
+// GetClientNetwork returns the client's IPv4 address or IPv6 /64 prefix. One IPv6
+// subscriber can use every address in that prefix.
+func GetClientNetwork(c *gin.Context) string {
+	clientIP := c.ClientIP()
+	if address, err := netip.ParseAddr(clientIP); err == nil && address.Unmap().Is6() {
+		return netip.PrefixFrom(address, 64).Masked().String()
+	}
+	return clientIP
 }

@@ -2,6 +2,7 @@
 package router
 
 import (
+	"compress/gzip"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -9,6 +10,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/gin-gonic/gin/binding"
+	"github.com/klauspost/compress/gzhttp"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/sethvargo/go-limiter"
 
@@ -60,8 +62,8 @@ func New(handlers *controller.Controller, options Options) (http.Handler, error)
 	)
 	engine.NoRoute(handleErrors(func(*gin.Context) error { return apperror.NewNotFound("route") }))
 	guards := []gin.HandlerFunc{
+		middleware.LimitRate(options.RateLimitStore, handlers.Auth),
 		middleware.Authenticate(handlers.Auth),
-		middleware.LimitRate(options.RateLimitStore),
 		middleware.ValidateRequest(spec),
 	}
 
@@ -73,7 +75,16 @@ func New(handlers *controller.Controller, options Options) (http.Handler, error)
 	streaming.GET("/ws", handleErrors(handlers.OpenSocket))
 
 	registerGeneratedRoutes(engine.Group("", middleware.SetTimeout(requestTimeout)).Group("", guards...), handlers)
-	return engine, nil
+	return compressJSON(engine)
+}
+
+// compressJSON leaves media and exports as they are, because they are already compressed.
+func compressJSON(handler http.Handler) (http.Handler, error) {
+	wrap, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{gin.MIMEJSON}), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return wrap(handler), nil
 }
 
 func registerGeneratedRoutes(group gin.IRouter, handlers server.StrictServerInterface) {

@@ -11,7 +11,12 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-const maxQueryTokens = 8
+const (
+	maxQueryTokens = 8
+	// maxKeyLength keeps a key below PostgreSQL's 2 KiB limit per term. Normalization can
+	// expand one character to 18.
+	maxKeyLength = 200
+)
 
 var (
 	// A token is a run of letters or of digits, so "280SL" and "280 SL" are equal.
@@ -33,7 +38,7 @@ func SplitTokens(text string) []string {
 
 // BuildKey joins the tokens of text: "Mercedes-Benz" becomes "mercedesbenz".
 func BuildKey(text string) string {
-	return strings.Join(SplitTokens(text), "")
+	return lo.Substring(strings.Join(SplitTokens(text), ""), 0, maxKeyLength)
 }
 
 // ListSpellings returns text, and text with ä, ö and ü written as ae, oe and ue.
@@ -65,7 +70,7 @@ func BuildQuery(text string) string {
 		}
 		alternatives = append(alternatives,
 			strings.Join(lo.Slice(tokens, 0, maxQueryTokens), ":* & ")+":*",
-			strings.Join(tokens, "")+":*")
+			BuildKey(spelling)+":*")
 	}
 	return strings.Join(lo.Uniq(alternatives), " | ")
 }

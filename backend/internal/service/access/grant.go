@@ -15,6 +15,8 @@ import (
 	"coachline.app/backend/internal/realtime"
 )
 
+const lastExpiryYear = 2200
+
 // Service manages an owner's grants.
 type Service struct {
 	DB *gorm.DB
@@ -119,6 +121,8 @@ func insertGrant(tx *gorm.DB, grant model.AccessGrant) error {
 		return apperror.NewFieldError("proId", "own_profile")
 	case grant.ExpiresAt != nil && !grant.ExpiresAt.After(tx.NowFunc()):
 		return apperror.NewFieldError("expiresAt", "date_in_past")
+	case grant.ExpiresAt != nil && grant.ExpiresAt.Year() > lastExpiryYear:
+		return apperror.NewFieldError("expiresAt", "invalid")
 	}
 	result := tx.Clauses(database.IgnoreConflict).Create(&grant)
 	if result.Error != nil {

@@ -20,27 +20,38 @@ type mediaReference struct {
 	Audience  string
 }
 
+// MediaRight is the reason that a caller may read a file.
+type MediaRight int
+
+// The values of MediaRight.
+const (
+	// MediaDelegated is the right of a grantee or a moderator.
+	MediaDelegated MediaRight = iota
+	MediaOwned
+	MediaPublic
+)
+
 // CheckMediaRead returns a not-found error unless viewer may read a record that
-// references key, or uploaded the file and nothing references it. isPublic reports that
-// a guest may read it.
-func CheckMediaRead(db *gorm.DB, viewer model.User, key string) (isPublic bool, err error) {
+// references key, or uploaded the file and nothing references it.
+func CheckMediaRead(db *gorm.DB, viewer model.User, key string) (MediaRight, error) {
 	references, err := database.FindAll[mediaReference](db.Where("media_key = ?", key), "media references")
-	if err != nil {
-		return false, err
-	}
-	if slices.ContainsFunc(references, func(reference mediaReference) bool { return reference.Audience == "public" }) {
-		return true, nil
-	}
-	if len(references) == 0 {
+	switch {
+	case err != nil:
+		return 0, err
+	case len(references) == 0:
 		_, err := database.FindOne[model.MediaFile](db.Where("key = ? AND uploader_id = ?", key, viewer.ID), "file")
-		return false, err
+		return MediaOwned, err
+	case slices.ContainsFunc(references, func(reference mediaReference) bool { return reference.Audience == "public" }):
+		return MediaPublic, nil
+	case slices.ContainsFunc(references, func(reference mediaReference) bool { return reference.OwnerID == viewer.ID }):
+		return MediaOwned, nil
 	}
 	for _, reference := range references {
 		if isReader, err := canReadReference(db, viewer, reference); err != nil || isReader {
-			return false, err
+			return MediaDelegated, err
 		}
 	}
-	return false, apperror.NewNotFound("file")
+	return 0, apperror.NewNotFound("file")
 }
 
 // CheckMediaReference returns an error on field unless each of keys has one of
@@ -67,8 +78,6 @@ func CheckMediaReference(tx *gorm.DB, userID uuid.UUID, field string, keys, allo
 func canReadReference(db *gorm.DB, viewer model.User, reference mediaReference) (bool, error) {
 	var query *gorm.DB
 	switch {
-	case reference.OwnerID == viewer.ID:
-		return true, nil
 	case reference.Audience == "grantees":
 		query = SelectEffectiveGrants(db, viewer.ID).Where("vehicle_id = ?", reference.VehicleID)
 	case reference.Audience == "moderators" && viewer.Role == api.RoleModerator:

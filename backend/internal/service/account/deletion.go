@@ -1,7 +1,6 @@
 package account
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 
@@ -19,10 +18,8 @@ import (
 
 // hideUserStatements remove or hide everything of a user that another user could read.
 var hideUserStatements = []string{
-	"UPDATE users SET deletion_requested_at = @now WHERE id = @userID",
 	"UPDATE pro_profiles SET status = 'deleted' WHERE user_id = @userID",
 	"UPDATE service_entries SET created_by = NULL WHERE created_by = @userID",
-	"UPDATE vehicles SET revision = revision + 1 WHERE id IN (SELECT vehicle_id FROM service_entries WHERE pro_id = @proID)",
 	"DELETE FROM sessions WHERE user_id = @userID",
 	"DELETE FROM sign_in_codes WHERE email = @email",
 	"DELETE FROM access_grants WHERE pro_id = @proID",
@@ -37,6 +34,10 @@ var hideUserStatements = []string{
 // their email address. PurgeUser removes the remaining rows and files later.
 func (s *Service) RequestDeletion(ctx context.Context, user model.User) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// This update comes first, because it waits for the holders of auth.LockActiveUser.
+		if err := tx.Model(&user).Update("deletion_requested_at", tx.NowFunc()).Error; err != nil {
+			return fmt.Errorf("mark user %s as deleted: %w", user.ID, err)
+		}
 		profile, _, err := database.FindOptional[model.ProProfile](tx.Where("user_id = ?", user.ID), "PRO")
 		if err != nil {
 			return err
@@ -44,7 +45,7 @@ func (s *Service) RequestDeletion(ctx context.Context, user model.User) error {
 		if err := endSharedActivity(tx, user.ID, profile.ID); err != nil {
 			return err
 		}
-		arguments := map[string]any{"userID": user.ID, "proID": profile.ID, "email": user.Email, "now": tx.NowFunc()}
+		arguments := map[string]any{"userID": user.ID, "proID": profile.ID, "email": user.Email}
 		for _, statement := range hideUserStatements {
 			if err := tx.Exec(statement, arguments).Error; err != nil {
 				return fmt.Errorf("hide content of user %s: %w", user.ID, err)
@@ -56,11 +57,27 @@ func (s *Service) RequestDeletion(ctx context.Context, user model.User) error {
 
 // endSharedActivity makes the changes that recompute ratings or publish events.
 func endSharedActivity(tx *gorm.DB, userID, proID uuid.UUID) error {
-	return cmp.Or(
-		marketplace.UnpublishListings(tx, userID, nil, api.ListingStateRemoved),
-		access.RevokeGrants(tx, database.Columns{"owner_id": userID}),
-		access.RevokeGrants(tx, database.Columns{"pro_id": proID}),
-		professional.DeleteAuthorReviews(tx, userID),
-		realtime.PublishEvent(tx, api.RealtimeEvent{Type: api.EventTypeSessionEnded}, realtime.NewUserTopic(userID)),
-	)
+	if err := marketplace.UnpublishListings(tx, userID, nil, api.ListingStateRemoved); err != nil {
+		return err
+	}
+	// This locks the affected vehicles before their grants and entries change, and makes
+	// devices reload the entries that lose the PRO's name.
+	err := tx.Exec(`
+		UPDATE vehicles SET revision = revision + 1 WHERE id IN (
+			SELECT id FROM vehicles WHERE owner_id = @userID
+			UNION SELECT vehicle_id FROM access_grants WHERE pro_id = @proID
+			UNION SELECT vehicle_id FROM service_entries WHERE pro_id = @proID
+		)`, map[string]any{"userID": userID, "proID": proID}).Error
+	if err != nil {
+		return fmt.Errorf("lock vehicles of user %s: %w", userID, err)
+	}
+	for _, condition := range []database.Columns{{"owner_id": userID}, {"pro_id": proID}} {
+		if err := access.RevokeGrants(tx, condition); err != nil {
+			return err
+		}
+	}
+	if err := professional.DeleteAuthorReviews(tx, userID); err != nil {
+		return err
+	}
+	return realtime.PublishEvent(tx, api.RealtimeEvent{Type: api.EventTypeSessionEnded}, realtime.NewUserTopic(userID))
 }

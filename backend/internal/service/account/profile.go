@@ -5,8 +5,7 @@ import (
 	"cmp"
 	"context"
 	"time"
-	// The server validates time zones without relying on the host's zoneinfo files.
-	_ "time/tzdata"
+	_ "time/tzdata" // Embeds the time zones, for hosts without zoneinfo files.
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -73,9 +72,9 @@ func validateTimeZone(db *gorm.DB, name *string) error {
 	if name == nil {
 		return nil
 	}
-	zoneCount, err := database.CountRows(db.Table("pg_timezone_names").Where("name = ?", *name), "time zones")
-	if _, loadErr := time.LoadLocation(*name); err == nil && (loadErr != nil || zoneCount == 0) {
+	if _, err := time.LoadLocation(*name); err != nil || *name == "Local" {
 		return apperror.NewFieldError("timeZone", "invalid")
 	}
-	return err
+	// An unknown name raises a data exception, which the client receives as invalid_value.
+	return database.WrapError(db.Exec("SELECT now() AT TIME ZONE ?", *name).Error, "check time zone")
 }

@@ -50,9 +50,11 @@ func (s *Service) RequestCode(ctx context.Context, request api.SignInCodeRequest
 	}
 	language := lo.CoalesceOrEmpty(lo.FromPtr(request.Language), user.Language, api.LanguageEn)
 	if err := s.Mailer.Send(ctx, signInMail.Render(email, language, map[string]string{"code": code})); err != nil {
-		// An unsent code must neither replace the previous one nor count toward a limit.
+		// An unsent code must neither replace the previous one nor count toward a limit. A
+		// code with attempts stays: otherwise an SMTP outage would allow unlimited guesses.
+		deletion := s.DB.WithContext(context.WithoutCancel(ctx)).Where("failed_attempt_count = 0").Delete(&row)
 		return apperror.New(apperror.Unavailable, "mail_failed", "the sign-in mail could not be sent").
-			WithCause(errors.Join(err, db.Delete(&row).Error))
+			WithCause(errors.Join(err, deletion.Error))
 	}
 	return nil
 }

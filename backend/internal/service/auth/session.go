@@ -36,23 +36,36 @@ type Principal struct {
 	SessionID uuid.UUID
 }
 
-// AuthenticateToken returns the caller of a valid token whose session row exists.
-func (s *Service) AuthenticateToken(ctx context.Context, token string) (Principal, error) {
+// ParseToken checks the signature and expiry of token. It does not query the database.
+func (s *Service) ParseToken(token string) (jwt.RegisteredClaims, error) {
 	var claims jwt.RegisteredClaims
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.Secret, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}),
 		jwt.WithExpirationRequired(),
 		jwt.WithTimeFunc(s.DB.NowFunc))
 	if err != nil {
-		return Principal{}, apperror.New(apperror.Unauthenticated, "unauthenticated", "the token is invalid or expired")
+		return jwt.RegisteredClaims{}, apperror.New(apperror.Unauthenticated, "unauthenticated", "the token is invalid or expired")
+	}
+	return claims, nil
+}
+
+// AuthenticateToken returns the caller of a valid token whose session row exists.
+func (s *Service) AuthenticateToken(ctx context.Context, token string) (Principal, error) {
+	claims, err := s.ParseToken(token)
+	if err != nil {
+		return Principal{}, err
 	}
 	principal, isFound, err := database.FindOptional[Principal](s.DB.WithContext(ctx).Raw(`
 		SELECT users.*, sessions.id AS session_id FROM sessions JOIN users ON users.id = user_id
 		WHERE sessions.id = ? AND deletion_requested_at IS NULL`, claims.ID), "session")
 	if err == nil && !isFound {
-		return Principal{}, apperror.New(apperror.Unauthenticated, "unauthenticated", "the session has ended")
+		return Principal{}, newSessionEndedError()
 	}
 	return principal, err
+}
+
+func newSessionEndedError() error {
+	return apperror.New(apperror.Unauthenticated, "unauthenticated", "the session has ended")
 }
 
 // SignOut revokes sessionID and closes its sockets.

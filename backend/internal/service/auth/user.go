@@ -3,6 +3,7 @@ package auth
 import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"coachline.app/backend/api"
 	"coachline.app/backend/internal/database"
@@ -32,4 +33,15 @@ func BuildUserResponse(user model.User) api.User {
 		TimeZone:    user.TimeZone,
 		CreatedAt:   user.CreatedAt,
 	}
+}
+
+// LockActiveUser blocks a deletion request of userID until tx ends, and fails if one has
+// committed. A transaction that creates content for other users takes this lock first.
+func LockActiveUser(tx *gorm.DB, userID uuid.UUID) error {
+	_, isActive, err := database.FindOptional[model.User](
+		tx.Clauses(clause.Locking{Strength: "SHARE"}).Where("id = ? AND deletion_requested_at IS NULL", userID), "user")
+	if err == nil && !isActive {
+		return newSessionEndedError()
+	}
+	return err
 }

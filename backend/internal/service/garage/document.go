@@ -2,6 +2,7 @@ package garage
 
 import (
 	"context"
+	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
@@ -73,9 +74,19 @@ func (s *Service) UpdateDocument(ctx context.Context, scope Scope, documentID uu
 	return s.GetDocument(ctx, scope, documentID)
 }
 
-// DeleteDocument deletes documentID and detaches it from entries.
+// DeleteDocument deletes documentID and detaches it from entries. That is an edit by the
+// owner, so those entries lose their verified flag.
 func (s *Service) DeleteDocument(ctx context.Context, scope Scope, documentID uuid.UUID) error {
-	return deleteRecord[model.Document](ctx, s, scope, documentID)
+	return s.writeRecords(ctx, scope, access.Manage, func(tx *gorm.DB, _ access.Vehicle) error {
+		err := tx.Exec(`
+			UPDATE service_entries SET verified = false, verified_vehicle = NULL
+			WHERE vehicle_id = ? AND verified AND id IN (SELECT entry_id FROM entry_attachments WHERE document_id = ?)`,
+			scope.VehicleID, documentID).Error
+		if err != nil {
+			return fmt.Errorf("clear verified flags for document %s: %w", documentID, err)
+		}
+		return database.DeleteWithTombstone[model.Document](tx, documentID, database.Columns{"vehicle_id": scope.VehicleID}, "document")
+	})
 }
 
 func selectDocuments(db *gorm.DB) *gorm.DB {

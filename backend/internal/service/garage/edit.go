@@ -1,7 +1,11 @@
 package garage
 
 import (
+	"fmt"
+	"slices"
 	"time"
+
+	"github.com/samber/lo"
 
 	"coachline.app/backend/internal/model"
 )
@@ -26,7 +30,7 @@ func resolveEditTime(editedAt, sentAt *time.Time, receivedAt time.Time) time.Tim
 	if editedAt == nil {
 		return receivedAt
 	}
-	resolved := *editedAt
+	resolved := editedAt.UTC()
 	if sentAt != nil {
 		resolved = receivedAt.Add(editedAt.Sub(*sentAt))
 	}
@@ -43,4 +47,16 @@ func setField[T any](edit recordEdit, field string, target, value *T) {
 	}
 	*target = *value
 	edit.timestamps[field] = edit.editedAt
+}
+
+// editSet returns current without removed and with added. Each member counts as a field,
+// so that a replayed or stale addition does not undo a later removal.
+func editSet[T comparable](edit recordEdit, current, added, removed []T) []T {
+	return lo.Filter(lo.Union(current, added, removed), func(member T, _ int) bool {
+		isMember := slices.Contains(current, member)
+		if isAdded := slices.Contains(added, member); isAdded || slices.Contains(removed, member) {
+			setField(edit, fmt.Sprint(member), &isMember, &isAdded)
+		}
+		return isMember
+	})
 }

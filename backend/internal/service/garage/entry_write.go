@@ -44,12 +44,13 @@ func (s *Service) UpdateEntry(ctx context.Context, scope Scope, entryID uuid.UUI
 			return err
 		}
 		isOwner := vehicle.GranteeID == nil
-		entry := s.applyEntryPatch(previous, patch, isOwner)
+		edit := s.startEdit(&previous.FieldTimestamps, patch.EditedAt, patch.SentAt)
+		entry := applyEntryPatch(edit, previous, patch, isOwner)
 		err = cmp.Or(vehicle.CheckEntryEdit(previous), validateEntry(entry, tx.NowFunc()), checkLinkedPro(tx, entry.ProID, previous.ProID))
 		if err != nil {
 			return err
 		}
-		hasAttachmentChange, err := changeAttachments(tx, entry, lo.FromPtr(patch.AddAttachmentIDs), lo.FromPtr(patch.RemoveAttachmentIDs))
+		hasAttachmentChange, err := applyAttachmentPatch(tx, edit, entry, patch)
 		if err != nil {
 			return err
 		}
@@ -98,14 +99,13 @@ func insertEntry(tx *gorm.DB, vehicle access.Vehicle, entry model.ServiceEntry, 
 	if err := tx.Create(&entry).Error; err != nil {
 		return fmt.Errorf("create entry %s: %w", entry.ID, err)
 	}
-	if _, err := changeAttachments(tx, entry, attachmentIDs, nil); err != nil {
+	if err := insertAttachments(tx, entry, attachmentIDs); err != nil {
 		return err
 	}
 	return publishGranteeWrite(tx, vehicle, api.EventTypeEntryCreated, entry.ID)
 }
 
-func (s *Service) applyEntryPatch(entry model.ServiceEntry, patch api.ServiceEntryPatch, isOwner bool) model.ServiceEntry {
-	edit := s.startEdit(&entry.FieldTimestamps, patch.EditedAt, patch.SentAt)
+func applyEntryPatch(edit recordEdit, entry model.ServiceEntry, patch api.ServiceEntryPatch, isOwner bool) model.ServiceEntry {
 	setField(edit, "date", &entry.Date, api.UnwrapDate(patch.Date))
 	setField(edit, "mileage", &entry.Mileage, input.UnwrapNullable(patch.Mileage))
 	setField(edit, "title", &entry.Title, input.TrimText(patch.Title))

@@ -1,7 +1,6 @@
 package garage
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"slices"
@@ -42,6 +41,9 @@ func (s *Service) CreateVehicle(ctx context.Context, ownerID uuid.UUID, body api
 	}
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		return database.CreateOnce[model.Vehicle](tx, vehicle.ID, database.Columns{"owner_id": ownerID}, func() error {
+			if err := ValidateYearAndVIN(vehicle.Year, vehicle.VIN, tx.NowFunc()); err != nil {
+				return err
+			}
 			photoKeys := lo.FromPtr(body.PhotoKeys)
 			if err := access.CheckMediaReference(tx, ownerID, "photoKeys", photoKeys, media.PhotoMIMEs); err != nil {
 				return err
@@ -55,14 +57,12 @@ func (s *Service) CreateVehicle(ctx context.Context, ownerID uuid.UUID, body api
 	return s.GetVehicle(ctx, Scope{UserID: ownerID, VehicleID: vehicle.ID})
 }
 
-// InsertVehicle validates and stores a new vehicle. The caller has authorized photoKeys.
+// InsertVehicle stores a valid new vehicle. The caller has authorized photoKeys.
 func InsertVehicle(tx *gorm.DB, vehicle model.Vehicle, photoKeys []string) error {
-	err := cmp.Or(
-		ValidateYearAndVIN(vehicle.Year, vehicle.VIN, tx.NowFunc()),
-		database.LockKey(tx, "garage:"+vehicle.OwnerID.String()),
-		database.CheckCapacity(tx.Model(&model.Vehicle{}).Where("owner_id = ?", vehicle.OwnerID), maxVehicleCount, "vehicle_limit"),
-	)
-	if err != nil {
+	if err := database.LockKey(tx, "garage:"+vehicle.OwnerID.String()); err != nil {
+		return err
+	}
+	if err := database.CheckCapacity(tx.Model(&model.Vehicle{}).Where("owner_id = ?", vehicle.OwnerID), maxVehicleCount, "vehicle_limit"); err != nil {
 		return err
 	}
 	if err := tx.Create(&vehicle).Error; err != nil {
@@ -133,15 +133,14 @@ func applyVehiclePatch(edit recordEdit, vehicle *model.Vehicle, patch api.Vehicl
 
 // applyPhotoPatch adds and removes photos by key, so that two devices keep each other's.
 func applyPhotoPatch(tx *gorm.DB, edit recordEdit, scope Scope, patch api.VehiclePatch) error {
-	addedKeys := lo.FromPtr(patch.AddPhotoKeys)
-	if err := access.CheckMediaReference(tx, scope.UserID, "photoKeys", addedKeys, media.PhotoMIMEs); err != nil {
-		return err
-	}
 	currentKeys, err := ListPhotoKeys(tx, scope.VehicleID)
 	if err != nil {
 		return err
 	}
-	keys := lo.Union(lo.Without(currentKeys, lo.FromPtr(patch.RemovePhotoKeys)...), addedKeys)
+	keys := editSet(edit, currentKeys, lo.FromPtr(patch.AddPhotoKeys), lo.FromPtr(patch.RemovePhotoKeys))
+	if err := access.CheckMediaReference(tx, scope.UserID, "photoKeys", lo.Without(keys, currentKeys...), media.PhotoMIMEs); err != nil {
+		return err
+	}
 	var coverKey string
 	setField(edit, "coverPhotoKey", &coverKey, patch.CoverPhotoKey)
 	if slices.Contains(keys, coverKey) {

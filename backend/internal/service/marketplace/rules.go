@@ -35,12 +35,13 @@ func validateListing(tx *gorm.DB, listing model.Listing, photoCount int) error {
 	if err := cmp.Or(input.ValidateCurrency(&listing.Currency), input.ValidateCountry(listing.Country)); err != nil || !listing.IsPublished() {
 		return err
 	}
-	return cmp.Or(
-		validateCompleteness(listing, photoCount),
-		garage.ValidateYearAndVIN(lo.FromPtr(listing.Year), listing.VIN, tx.NowFunc()),
-		checkVehicleAvailable(tx, listing),
-		database.CheckCapacity(selectOtherPublished(tx, listing).Where("seller_id = ?", listing.SellerID), maxPublishedListings, "listing_limit"),
-	)
+	if err := cmp.Or(validateCompleteness(listing, photoCount), garage.ValidateYearAndVIN(lo.FromPtr(listing.Year), listing.VIN, tx.NowFunc())); err != nil {
+		return err
+	}
+	if err := checkVehicleAvailable(tx, listing); err != nil {
+		return err
+	}
+	return database.CheckCapacity(selectOtherPublished(tx, listing).Where("seller_id = ?", listing.SellerID), maxPublishedListings, "listing_limit")
 }
 
 func validateCompleteness(listing model.Listing, photoCount int) error {

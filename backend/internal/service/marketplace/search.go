@@ -1,6 +1,7 @@
 package marketplace
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -32,17 +33,44 @@ func (s *Service) SearchListings(ctx context.Context, viewerID uuid.UUID, params
 	if comparesPrices && params.Currency == nil {
 		return api.ListingPage{}, apperror.NewFieldError("currency", "required")
 	}
-	query := selectSummaryColumns(selectMatches(s.DB.WithContext(ctx), params), viewerID)
-	page, err := keysetBySort[sort].FindPage(query, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
+	db := s.DB.WithContext(ctx)
+	if !isIndexPrefix(params) {
+		db = database.WithCustomPlans(db)
+	}
+	keyset, request := keysetBySort[sort], database.PageRequest{Cursor: params.Cursor, Limit: params.Limit}
+	matches, err := selectMatchesOfKinds(db, params, keyset, request)
+	if err != nil {
+		return api.ListingPage{}, err
+	}
+	page, err := keyset.FindPage(selectSummaryColumns(matches, viewerID), request)
 	return buildListingPage(page), err
+}
+
+// isIndexPrefix reports that an index returns the matches in order whatever the values are.
+func isIndexPrefix(params api.SearchListingsParams) bool {
+	indexed := api.SearchListingsParams{Kind: params.Kind, Brand: params.Brand, Sort: params.Sort, Cursor: params.Cursor, Limit: params.Limit}
+	if lo.FromPtrOr(params.Sort, api.ListingSortNewest) != api.ListingSortNewest {
+		indexed.Currency = params.Currency
+	}
+	return params == indexed && len(lo.FromPtr(params.Brand)) <= 1
+}
+
+// selectMatchesOfKinds merges a page of each kind when params names none, because every
+// search index starts with kind.
+func selectMatchesOfKinds(db *gorm.DB, params api.SearchListingsParams, keyset database.Keyset[summaryRow], request database.PageRequest) (*gorm.DB, error) {
+	if params.Kind != nil || params.ProID != nil {
+		return selectMatches(db, params), nil
+	}
+	cars, carErr := keyset.SelectPage(selectMatches(db, params).Where("kind = 'car'"), request)
+	parts, partErr := keyset.SelectPage(selectMatches(db, params).Where("kind = 'part'"), request)
+	if err := cmp.Or(carErr, partErr); err != nil {
+		return nil, err
+	}
+	return db.Table("((?) UNION ALL (?)) AS listings", cars, parts), nil
 }
 
 func selectMatches(db *gorm.DB, params api.SearchListingsParams) *gorm.DB {
 	query := db.Table("listings").Where(model.ListingIsPublished)
-	// Every search index starts with kind, so only one seller's listings can mix kinds.
-	if params.Kind == nil && params.ProID == nil {
-		params.Kind = new(api.ListingKindCar)
-	}
 	query = filterOptional(query, "kind = ?", params.Kind)
 	query = filterOptional(query, "brand IN ?", params.Brand)
 	query = filterOptional(query, "year >= ?", params.YearMin)

@@ -1,7 +1,6 @@
 package marketplace
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 
@@ -16,6 +15,7 @@ import (
 	"coachline.app/backend/internal/model"
 	"coachline.app/backend/internal/realtime"
 	"coachline.app/backend/internal/service/access"
+	"coachline.app/backend/internal/service/auth"
 	"coachline.app/backend/internal/service/media"
 )
 
@@ -71,15 +71,15 @@ func (s *Service) DeleteDraft(ctx context.Context, sellerID, listingID uuid.UUID
 	})
 }
 
-// lockSeller serializes all writes to the listings of sellerID until tx ends. A
-// transaction takes this lock before any vehicle lock.
-func lockSeller(tx *gorm.DB, sellerID uuid.UUID) error {
+// LockSeller serializes the listing writes and transfers of sellerID until tx ends. The
+// lock order is user, seller, vehicle, then the vehicle's records.
+func LockSeller(tx *gorm.DB, sellerID uuid.UUID) error {
 	return database.LockKey(tx, "seller:"+sellerID.String())
 }
 
 // UnpublishListings moves the published listings of sellerID that match condition to state.
 func UnpublishListings(tx *gorm.DB, sellerID uuid.UUID, condition database.Columns, state api.ListingState) error {
-	if err := lockSeller(tx, sellerID); err != nil {
+	if err := LockSeller(tx, sellerID); err != nil {
 		return err
 	}
 	var listings []model.Listing
@@ -107,7 +107,10 @@ func ModerateListing(tx *gorm.DB, sellerID, listingID uuid.UUID) error {
 
 func (s *Service) writeListings(ctx context.Context, sellerID uuid.UUID, write func(tx *gorm.DB) error) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := lockSeller(tx, sellerID); err != nil {
+		if err := auth.LockActiveUser(tx, sellerID); err != nil {
+			return err
+		}
+		if err := LockSeller(tx, sellerID); err != nil {
 			return err
 		}
 		return write(tx)
@@ -123,11 +126,10 @@ func (s *Service) saveListing(tx *gorm.DB, listing model.Listing, photoKeys []st
 	if listing.IsPublished() && listing.PublishedAt == nil {
 		listing.PublishedAt = new(tx.NowFunc())
 	}
-	err := cmp.Or(
-		validateListing(tx, listing, len(photoKeys)),
-		access.CheckMediaReference(tx, listing.SellerID, "photoKeys", photoKeys, media.PhotoMIMEs),
-	)
-	if err != nil {
+	if err := validateListing(tx, listing, len(photoKeys)); err != nil {
+		return err
+	}
+	if err := access.CheckMediaReference(tx, listing.SellerID, "photoKeys", photoKeys, media.PhotoMIMEs); err != nil {
 		return err
 	}
 	if err := tx.Save(&listing).Error; err != nil {

@@ -55,12 +55,13 @@ func (s *Service) StoreFile(ctx context.Context, uploaderID uuid.UUID, content *
 }
 
 // OpenFile opens the variant of key for width (0 for the original) if viewer may read it.
-func (s *Service) OpenFile(ctx context.Context, viewer model.User, key string, width int) (file *os.File, isPublic bool, err error) {
-	if isPublic, err = access.CheckMediaRead(s.DB.WithContext(ctx), viewer, key); err != nil {
-		return nil, false, err
+func (s *Service) OpenFile(ctx context.Context, viewer model.User, key string, width int) (*os.File, access.MediaRight, error) {
+	right, err := access.CheckMediaRead(s.DB.WithContext(ctx), viewer, key)
+	if err != nil {
+		return nil, 0, err
 	}
-	file, err = os.Open(s.Storage.buildPath(key, width))
-	return file, isPublic, err
+	file, err := os.Open(s.Storage.buildPath(key, width))
+	return file, right, err
 }
 
 // generateKey returns a random key whose extension is that of the detected type.

@@ -24,6 +24,9 @@ import (
 func (s *Service) StartConversation(ctx context.Context, buyerID uuid.UUID, body api.ConversationCreate) (api.Conversation, error) {
 	message := newMessage(buyerID, api.MessageCreate{ID: body.ID, Text: body.Text})
 	err := job.TransactWithMail(ctx, s.DB, s.Queue, func(tx *gorm.DB, outbox *job.Outbox) (err error) {
+		if err := auth.LockActiveUser(tx, buyerID); err != nil {
+			return err
+		}
 		if message.ConversationID, err = s.findOrCreateConversation(tx, buyerID, body.ListingID); err != nil {
 			return err
 		}

@@ -1,7 +1,6 @@
 package moderation
 
 import (
-	"cmp"
 	"context"
 	"strings"
 
@@ -79,10 +78,11 @@ func (s *Service) DecideReport(ctx context.Context, moderator model.User, report
 			}
 		}
 		values := map[string]string{"excerpt": lo.Substring(report.ContentText, 0, mailExcerptLength), "reason": reason}
-		return cmp.Or(
-			database.UpdateRow(tx, &report, "report"),
-			addUserMail(tx, outbox, report.AuthorID, template, values),
-			addUserMail(tx, outbox, report.ReporterID, template, values),
-		)
+		for _, userID := range []uuid.UUID{report.AuthorID, report.ReporterID} {
+			if err := addUserMail(tx, outbox, userID, template, values); err != nil {
+				return err
+			}
+		}
+		return database.UpdateRow(tx, &report, "report")
 	})
 }

@@ -14,6 +14,7 @@ import (
 	"coachline.app/backend/internal/model"
 	"coachline.app/backend/internal/realtime"
 	"coachline.app/backend/internal/service/access"
+	"coachline.app/backend/internal/service/auth"
 	"coachline.app/backend/internal/service/media"
 )
 
@@ -26,6 +27,9 @@ func (s *Service) GetBusinessProfile(ctx context.Context, userID uuid.UUID) (api
 // SubmitApplication creates a pending profile, or replaces a pending or rejected one.
 func (s *Service) SubmitApplication(ctx context.Context, user model.User, body api.ProApplication) (api.BusinessProfile, error) {
 	return database.Transact(s.DB.WithContext(ctx), func(tx *gorm.DB) (api.BusinessProfile, error) {
+		if err := auth.LockActiveUser(tx, user.ID); err != nil {
+			return api.BusinessProfile{}, err
+		}
 		profileID, err := deletePreviousApplication(tx, user.ID, body.RegistrationDocumentKey)
 		if err != nil {
 			return api.BusinessProfile{}, err

@@ -36,7 +36,7 @@ func (s *Service) ListMapClusters(ctx context.Context, filter Filter, bbox strin
 	if err != nil {
 		return api.MapClusterList{}, err
 	}
-	db := s.DB.WithContext(ctx)
+	db := database.WithCustomPlans(s.DB.WithContext(ctx))
 	matches, err := filter.selectMatches(db)
 	if err != nil {
 		return api.MapClusterList{}, err

@@ -14,6 +14,7 @@ import (
 	"coachline.app/backend/internal/apperror"
 	"coachline.app/backend/internal/database"
 	"coachline.app/backend/internal/model"
+	"coachline.app/backend/internal/service/auth"
 )
 
 var reviewKeyset = database.Keyset[api.Review]{
@@ -47,13 +48,16 @@ func (s *Service) PutReview(ctx context.Context, author model.User, proID uuid.U
 	if author.Role == api.RoleModerator || pro.UserID == author.ID {
 		return api.Review{}, apperror.New(apperror.Forbidden, "forbidden", "moderators and the profile's owner cannot review")
 	}
-	review := model.Review{ID: uuid.New(), ProID: proID, AuthorID: author.ID, Rating: body.Rating, Text: strings.TrimSpace(lo.FromPtr(body.Text))}
-	err = changeReviews(db, proID, func(tx *gorm.DB) error {
-		result := tx.Clauses(replaceUnmoderatedReview).Create(&review)
-		if result.Error == nil && result.RowsAffected == 0 {
-			return apperror.New(apperror.Conflict, "content_moderated", "a moderator removed this author's review")
+	review := model.Review{
+		// The id is derived, so that an open report also covers a review that is deleted and written again.
+		ID:    uuid.NewSHA1(proID, author.ID[:]),
+		ProID: proID, AuthorID: author.ID, Rating: body.Rating, Text: strings.TrimSpace(lo.FromPtr(body.Text)),
+	}
+	err = db.Transaction(func(tx *gorm.DB) error {
+		if err := auth.LockActiveUser(tx, author.ID); err != nil {
+			return err
 		}
-		return result.Error
+		return changeReviews(tx, proID, func() error { return upsertReview(tx, review) })
 	})
 	if err != nil {
 		return api.Review{}, err
@@ -64,8 +68,10 @@ func (s *Service) PutReview(ctx context.Context, author model.User, proID uuid.U
 // DeleteReview deletes the author's review of proID. A moderated review stays, so that
 // it cannot be written again.
 func (s *Service) DeleteReview(ctx context.Context, authorID, proID uuid.UUID) error {
-	return changeReviews(s.DB.WithContext(ctx), proID, func(tx *gorm.DB) error {
-		return tx.Delete(&model.Review{}, "pro_id = ? AND author_id = ? AND moderated_at IS NULL", proID, authorID).Error
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return changeReviews(tx, proID, func() error {
+			return tx.Delete(&model.Review{}, "pro_id = ? AND author_id = ? AND moderated_at IS NULL", proID, authorID).Error
+		})
 	})
 }
 
@@ -75,7 +81,7 @@ func ModerateReview(tx *gorm.DB, reviewID uuid.UUID) error {
 	if !isFound {
 		return err
 	}
-	return changeReviews(tx, review.ProID, func(tx *gorm.DB) error {
+	return changeReviews(tx, review.ProID, func() error {
 		return tx.Model(&review).Update("moderated_at", tx.NowFunc()).Error
 	})
 }
@@ -87,28 +93,34 @@ func DeleteAuthorReviews(tx *gorm.DB, authorID uuid.UUID) error {
 		return err
 	}
 	for _, review := range reviews {
-		if err := changeReviews(tx, review.ProID, func(tx *gorm.DB) error { return tx.Delete(&review).Error }); err != nil {
+		if err := changeReviews(tx, review.ProID, func() error { return tx.Delete(&review).Error }); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
+func upsertReview(tx *gorm.DB, review model.Review) error {
+	result := tx.Clauses(replaceUnmoderatedReview).Create(&review)
+	if result.Error == nil && result.RowsAffected == 0 {
+		return apperror.New(apperror.Conflict, "content_moderated", "a moderator removed this author's review")
+	}
+	return result.Error
+}
+
 // changeReviews runs change and recomputes the rating of proID, under the profile's row lock.
-func changeReviews(db *gorm.DB, proID uuid.UUID, change func(tx *gorm.DB) error) error {
-	return db.Transaction(func(tx *gorm.DB) error {
-		if _, err := LockProfile(tx, proID); err != nil {
-			return err
-		}
-		if err := change(tx); err != nil {
-			return fmt.Errorf("change reviews of PRO %s: %w", proID, err)
-		}
-		return database.WrapError(tx.Exec(`
-			UPDATE pro_profiles SET (rating_avg, rating_count) = (
-				SELECT coalesce(round(avg(rating), 1), 0), count(*)
-				FROM reviews WHERE pro_id = pro_profiles.id AND moderated_at IS NULL
-			) WHERE id = ?`, proID).Error, "recompute rating")
-	})
+func changeReviews(tx *gorm.DB, proID uuid.UUID, change func() error) error {
+	if _, err := LockProfile(tx, proID); err != nil {
+		return err
+	}
+	if err := change(); err != nil {
+		return fmt.Errorf("change reviews of PRO %s: %w", proID, err)
+	}
+	return database.WrapError(tx.Exec(`
+		UPDATE pro_profiles SET (rating_avg, rating_count) = (
+			SELECT coalesce(round(avg(rating), 1), 0), count(*)
+			FROM reviews WHERE pro_id = pro_profiles.id AND moderated_at IS NULL
+		) WHERE id = ?`, proID).Error, "recompute rating")
 }
 
 func selectReviews(db *gorm.DB, proID uuid.UUID) *gorm.DB {

@@ -39,7 +39,7 @@ var (
 
 // SearchPros returns verified PROs, nearest first, or best rated first without an origin.
 func (s *Service) SearchPros(ctx context.Context, filter Filter, request database.PageRequest) (api.ProPage, error) {
-	db := s.DB.WithContext(ctx)
+	db := database.WithCustomPlans(s.DB.WithContext(ctx))
 	matches, err := filter.selectMatches(db)
 	if err != nil {
 		return api.ProPage{}, err

@@ -23,6 +23,7 @@ var modelSynonyms = map[string][][]string{
 	"jaguar":   {{"etype", "typee", "xke", "xkev12"}},
 	"delorean": {{"dmc12", "dmc", "delorean"}},
 	"mg":       {{"b", "mgb"}, {"bgt", "mgbgt"}},
+	"porsche":  {{"911", "carrera", "carrera2", "carrera4", "targa", "930"}},
 	"volkswagen": {
 		{"beetle", "bug", "kafer", "kaefer", "kever", "coccinelle", "typei", "type1"},
 		{"bus", "bulli", "combi", "kombi", "t1", "t2", "typeii", "type2"},

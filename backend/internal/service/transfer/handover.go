@@ -1,7 +1,7 @@
 package transfer
 
 import (
-	"cmp"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -40,16 +40,12 @@ const copyRecordsSQL = `
 
 // handOverVehicle copies the vehicle of transfer to buyerID, archives the original, and
 // returns the id of the copy.
-func handOverVehicle(tx *gorm.DB, transfer model.Transfer, buyerID uuid.UUID) (uuid.UUID, error) {
+func handOverVehicle(tx *gorm.DB, transfer model.Transfer, original model.Vehicle, buyerID uuid.UUID) (uuid.UUID, error) {
 	err := marketplace.UnpublishListings(tx, transfer.SellerID, database.Columns{"vehicle_id": transfer.VehicleID}, api.ListingStateSold)
 	if err != nil {
 		return uuid.Nil, err
 	}
-	original, err := access.LockVehicle(tx, transfer.SellerID, transfer.VehicleID, access.Manage)
-	if err != nil {
-		return uuid.Nil, err
-	}
-	copied := original.Vehicle
+	copied := original
 	copied.ID, copied.OwnerID, copied.FieldTimestamps, copied.CreatedAt = uuid.New(), buyerID, nil, tx.NowFunc()
 	if err := insertCopy(tx, transfer, copied); err != nil {
 		return uuid.Nil, err
@@ -68,18 +64,24 @@ func insertCopy(tx *gorm.DB, transfer model.Transfer, copied model.Vehicle) erro
 	arguments := map[string]any{
 		"transferID": transfer.ID, "originalID": transfer.VehicleID, "copyID": copied.ID, "includeCosts": transfer.IncludeCosts,
 	}
-	return cmp.Or(
-		database.WrapError(tx.Exec(copyRecordsSQL, arguments).Error, "copy records"),
-		database.WrapError(tx.Model(&transfer).Update("buyer_vehicle_id", copied.ID).Error, "link transfer to copy"),
-		garage.RefreshVehicle(tx, copied.ID),
-	)
+	if err := tx.Exec(copyRecordsSQL, arguments).Error; err != nil {
+		return fmt.Errorf("copy records of vehicle %s: %w", transfer.VehicleID, err)
+	}
+	if err := tx.Model(&transfer).Update("buyer_vehicle_id", copied.ID).Error; err != nil {
+		return fmt.Errorf("link transfer %s to copy: %w", transfer.ID, err)
+	}
+	return garage.RefreshVehicle(tx, copied.ID)
 }
 
 func archiveVehicle(tx *gorm.DB, vehicleID uuid.UUID) error {
-	return cmp.Or(
-		access.RevokeGrants(tx, database.Columns{"vehicle_id": vehicleID}),
-		database.WrapError(tx.Delete(&model.Reminder{}, "vehicle_id = ? AND state <> 'done'", vehicleID).Error, "delete open reminders"),
-		database.WrapError(tx.Model(&model.Vehicle{ID: vehicleID}).Update("archived_at", tx.NowFunc()).Error, "archive vehicle"),
-		garage.RefreshVehicle(tx, vehicleID),
-	)
+	if err := access.RevokeGrants(tx, database.Columns{"vehicle_id": vehicleID}); err != nil {
+		return err
+	}
+	if err := tx.Delete(&model.Reminder{}, "vehicle_id = ? AND state <> 'done'", vehicleID).Error; err != nil {
+		return fmt.Errorf("delete open reminders of vehicle %s: %w", vehicleID, err)
+	}
+	if err := tx.Model(&model.Vehicle{ID: vehicleID}).Update("archived_at", tx.NowFunc()).Error; err != nil {
+		return fmt.Errorf("archive vehicle %s: %w", vehicleID, err)
+	}
+	return garage.RefreshVehicle(tx, vehicleID)
 }

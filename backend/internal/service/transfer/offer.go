@@ -22,6 +22,7 @@ import (
 	"coachline.app/backend/internal/model"
 	"coachline.app/backend/internal/service/access"
 	"coachline.app/backend/internal/service/auth"
+	"coachline.app/backend/internal/service/marketplace"
 )
 
 const (
@@ -53,6 +54,9 @@ func (s *Service) CreateTransfer(ctx context.Context, seller model.User, vehicle
 		return api.Transfer{}, err
 	}
 	err = job.TransactWithMail(ctx, s.DB, s.Queue, func(tx *gorm.DB, outbox *job.Outbox) error {
+		if err := marketplace.LockSeller(tx, seller.ID); err != nil {
+			return err
+		}
 		vehicle, err := access.LockVehicle(tx, seller.ID, vehicleID, access.Manage)
 		if err != nil {
 			return err

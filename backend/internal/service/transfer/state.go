@@ -11,14 +11,16 @@ import (
 	"coachline.app/backend/internal/database"
 	"coachline.app/backend/internal/model"
 	"coachline.app/backend/internal/realtime"
+	"coachline.app/backend/internal/service/access"
 	"coachline.app/backend/internal/service/auth"
+	"coachline.app/backend/internal/service/marketplace"
 )
 
 // AcceptTransfer copies the vehicle to buyer, archives the original, and returns the id
 // of the copy. Accepting again returns the same id.
 func (s *Service) AcceptTransfer(ctx context.Context, buyer model.User, transferID uuid.UUID) (uuid.UUID, error) {
 	return database.Transact(s.DB.WithContext(ctx), func(tx *gorm.DB) (uuid.UUID, error) {
-		transfer, err := lockTransfer(tx, database.Columns{"id": transferID, "email": buyer.Email})
+		transfer, vehicle, err := lockTransfer(tx, database.Columns{"id": transferID, "email": buyer.Email})
 		if err != nil {
 			return uuid.Nil, err
 		}
@@ -28,7 +30,7 @@ func (s *Service) AcceptTransfer(ctx context.Context, buyer model.User, transfer
 		if err := closeTransfer(tx, transfer, model.TransferAccepted); err != nil {
 			return uuid.Nil, err
 		}
-		return handOverVehicle(tx, transfer, buyer.ID)
+		return handOverVehicle(tx, transfer, vehicle, buyer.ID)
 	})
 }
 
@@ -51,7 +53,7 @@ func (s *Service) ExpireTransfers(ctx context.Context) error {
 
 func (s *Service) endTransfer(ctx context.Context, condition database.Columns, state model.TransferState) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		transfer, err := lockTransfer(tx, condition)
+		transfer, _, err := lockTransfer(tx, condition)
 		if err != nil || transfer.State == state {
 			return err
 		}
@@ -59,8 +61,23 @@ func (s *Service) endTransfer(ctx context.Context, condition database.Columns, s
 	})
 }
 
-func lockTransfer(tx *gorm.DB, condition database.Columns) (model.Transfer, error) {
-	return database.FindOne[model.Transfer](tx.Clauses(database.ForUpdate).Where(condition), "transfer")
+// lockTransfer locks the seller, the vehicle and the transfer that matches condition, in
+// the order in which listing writes and vehicle deletion lock them.
+func lockTransfer(tx *gorm.DB, condition database.Columns) (model.Transfer, model.Vehicle, error) {
+	transfer, err := database.FindOne[model.Transfer](tx.Where(condition), "transfer")
+	if err != nil {
+		return transfer, model.Vehicle{}, err
+	}
+	if err := marketplace.LockSeller(tx, transfer.SellerID); err != nil {
+		return transfer, model.Vehicle{}, err
+	}
+	// ReadPrivate includes the archived vehicle of a replayed acceptance.
+	vehicle, err := access.LockVehicle(tx, transfer.SellerID, transfer.VehicleID, access.ReadPrivate)
+	if err != nil {
+		return transfer, model.Vehicle{}, err
+	}
+	transfer, err = database.FindOne[model.Transfer](tx.Clauses(database.ForUpdate).Where(condition), "transfer")
+	return transfer, vehicle.Vehicle, err
 }
 
 func closeTransfer(tx *gorm.DB, transfer model.Transfer, state model.TransferState) error {
