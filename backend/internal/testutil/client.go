@@ -14,6 +14,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/getkin/kin-openapi/routers/gorillamux"
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -30,16 +31,19 @@ type JSON = map[string]any
 
 // Client sends requests as one user, or as a guest when Token is empty.
 type Client struct {
-	User   api.User
-	Token  string
+	User  api.User
+	Token string
+	// ProID is the id of the user's PRO profile, once they have applied.
+	ProID  uuid.UUID
 	server *Server
 }
 
 // Response is a response that has been validated against openapi.yaml.
 type Response struct {
-	Status int
-	Header http.Header
-	Body   []byte
+	Status        int
+	Header        http.Header
+	Body          []byte
+	WasCompressed bool
 }
 
 // BuildPath joins segments with slashes.
@@ -63,6 +67,12 @@ func (c *Client) Post(t *testing.T, path string, body any) Response {
 func (c *Client) Patch(t *testing.T, path string, body any) Response {
 	t.Helper()
 	return c.Send(t, http.MethodPatch, path, body)
+}
+
+// Put sends a PUT request.
+func (c *Client) Put(t *testing.T, path string, body any) Response {
+	t.Helper()
+	return c.Send(t, http.MethodPut, path, body)
 }
 
 // Delete sends a DELETE request.
@@ -105,14 +115,21 @@ func (c *Client) SendBytes(t *testing.T, method, path string, header http.Header
 	responseBody, err := io.ReadAll(response.Body)
 	require.NoError(t, err)
 
-	route, _, err := loadContractRouter().FindRoute(request)
-	require.NoError(t, err, "%s %s is not in openapi.yaml", method, path)
+	route := FindRoute(t, request)
 	require.NoError(t, openapi3filter.ValidateResponse(t.Context(), &openapi3filter.ResponseValidationInput{
 		RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, Route: route},
 		Status:                 response.StatusCode, Header: response.Header, Body: io.NopCloser(bytes.NewReader(responseBody)),
 		Options: &openapi3filter.Options{IncludeResponseStatus: true},
 	}))
-	return Response{Status: response.StatusCode, Header: response.Header, Body: responseBody}
+	return Response{Status: response.StatusCode, Header: response.Header, Body: responseBody, WasCompressed: response.Uncompressed}
+}
+
+// FindRoute returns the operation of openapi.yaml that request addresses.
+func FindRoute(t *testing.T, request *http.Request) *routers.Route {
+	t.Helper()
+	route, _, err := loadContractRouter().FindRoute(request)
+	require.NoError(t, err, "%s %s is not in openapi.yaml", request.Method, request.URL.Path)
+	return route
 }
 
 // RequireSuccess stops t unless the status is 2xx.
@@ -146,4 +163,21 @@ func (r Response) AssertFieldError(t *testing.T, field, expectedCode string) {
 	problem := r.AssertProblem(t, http.StatusUnprocessableEntity, "validation_failed")
 	actual, _ := lo.Find(lo.FromPtr(problem.Errors), func(fieldError api.FieldError) bool { return fieldError.Field == field })
 	assert.Equal(t, expectedCode, actual.Code, "response body: %s", r.Body)
+}
+
+// AssertNotFound checks for a 404 response.
+func (r Response) AssertNotFound(t *testing.T) {
+	t.Helper()
+	r.AssertProblem(t, http.StatusNotFound, "not_found")
+}
+
+// SendConcurrently calls send requestCount times at once, and counts the responses by status.
+func SendConcurrently(requestCount int, send func(index int) Response) map[int]int {
+	statuses := make([]int, requestCount)
+	var group sync.WaitGroup
+	for index := range statuses {
+		group.Go(func() { statuses[index] = send(index).Status })
+	}
+	group.Wait()
+	return lo.CountValues(statuses)
 }
