@@ -30,6 +30,11 @@ func NewRedisQueue(redisURL, name string) (*RedisQueue, error) {
 		// The parse error would repeat the URL, which can contain a password.
 		return nil, errors.New("REDIS_URL must be a URL such as redis://localhost:6379/0")
 	}
+	// The Redis client ignores a context's deadline while it waits for a reply.
+	if options, ok := connection.(asynq.RedisClientOpt); ok {
+		options.ReadTimeout = enqueueTimeout
+		connection = options
+	}
 	return &RedisQueue{connection: connection, client: asynq.NewClient(connection), name: name}, nil
 }
 
