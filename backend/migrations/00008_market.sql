@@ -46,7 +46,10 @@ CREATE INDEX listings_brand_price ON listings (kind, brand, currency, price, id)
     WHERE state IN ('active', 'reserved');
 CREATE INDEX listings_country_year ON listings (kind, country, year) WHERE state IN ('active', 'reserved');
 CREATE INDEX listings_year ON listings (kind, year) WHERE state IN ('active', 'reserved');
-CREATE INDEX listings_search_terms ON listings USING gin (search_terms) WHERE state IN ('active', 'reserved');
+CREATE INDEX listings_car_terms ON listings USING gin (search_terms)
+    WHERE state IN ('active', 'reserved') AND kind = 'car';
+CREATE INDEX listings_part_terms ON listings USING gin (search_terms)
+    WHERE state IN ('active', 'reserved') AND kind = 'part';
 
 CREATE TABLE listing_photos (
     listing_id uuid NOT NULL REFERENCES listings ON DELETE CASCADE,

@@ -1,7 +1,8 @@
 -- +goose Up
 CREATE TABLE transfers (
     id uuid PRIMARY KEY,
-    vehicle_id uuid NOT NULL REFERENCES vehicles ON DELETE CASCADE,
+    -- NULL after the vehicle is deleted. The row still counts toward the daily limit of offers.
+    vehicle_id uuid REFERENCES vehicles ON DELETE SET NULL,
     seller_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     email text NOT NULL,
     include_costs boolean NOT NULL,

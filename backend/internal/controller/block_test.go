@@ -12,7 +12,7 @@ import (
 
 func TestBlockUser_StopsMessagesBothWays(t *testing.T) {
 	t.Parallel()
-	_, buyer, seller, conversation := startChat(t)
+	_, buyer, seller, conversation := startServerWithConversation(t)
 
 	seller.Put(t, testutil.BuildPath("me/blocks", buyer.User.ID), nil).RequireSuccess(t)
 
@@ -24,7 +24,7 @@ func TestBlockUser_StopsMessagesBothWays(t *testing.T) {
 
 func TestBlockUser_StopsConversationAboutAnotherListing(t *testing.T) {
 	t.Parallel()
-	_, buyer, seller, _ := startChat(t)
+	_, buyer, seller, _ := startServerWithConversation(t)
 	seller.Put(t, testutil.BuildPath("me/blocks", buyer.User.ID), nil).RequireSuccess(t)
 
 	response := buyer.Post(t, "/conversations", testutil.JSON{"listingId": seller.CreateListing(t).ID, "text": "Hello"})
@@ -35,7 +35,7 @@ func TestBlockUser_StopsConversationAboutAnotherListing(t *testing.T) {
 
 func TestUnblockUser_WorksForBlockerOnly(t *testing.T) {
 	t.Parallel()
-	_, buyer, seller, conversation := startChat(t)
+	_, buyer, seller, conversation := startServerWithConversation(t)
 	seller.Put(t, testutil.BuildPath("me/blocks", buyer.User.ID), nil).RequireSuccess(t)
 
 	buyer.Delete(t, testutil.BuildPath("me/blocks", seller.User.ID)).RequireSuccess(t)

@@ -14,7 +14,7 @@ import (
 	"coachline.app/backend/internal/testutil"
 )
 
-func startChat(t *testing.T) (server *testutil.Server, buyer, seller *testutil.Client, conversation api.Conversation) {
+func startServerWithConversation(t *testing.T) (server *testutil.Server, buyer, seller *testutil.Client, conversation api.Conversation) {
 	t.Helper()
 	server = testutil.StartServer(t)
 	buyer, seller = server.CreateOwner(t), server.CreateOwner(t)
@@ -54,7 +54,7 @@ func TestStartConversation_HasDailyLimit(t *testing.T) {
 
 func TestConversation_KeepsEmailAddressesPrivate(t *testing.T) {
 	t.Parallel()
-	server, buyer, seller, _ := startChat(t)
+	server, buyer, seller, _ := startServerWithConversation(t)
 
 	assert.NotContains(t, string(buyer.Get(t, "/conversations").Body), "@")
 	assert.NotContains(t, server.ListMail(seller.User.Email)[0].Body, buyer.User.Email)
@@ -62,7 +62,7 @@ func TestConversation_KeepsEmailAddressesPrivate(t *testing.T) {
 
 func TestSendMessage_MailsOncePerUnreadConversation(t *testing.T) {
 	t.Parallel()
-	server, buyer, seller, conversation := startChat(t)
+	server, buyer, seller, conversation := startServerWithConversation(t)
 
 	buyer.SendMessage(t, conversation, "Second")
 	assert.Len(t, server.ListMail(seller.User.Email), 1)
@@ -74,7 +74,7 @@ func TestSendMessage_MailsOncePerUnreadConversation(t *testing.T) {
 
 func TestSendMessage_NotifiesRecipientSocket(t *testing.T) {
 	t.Parallel()
-	_, buyer, seller, conversation := startChat(t)
+	_, buyer, seller, conversation := startServerWithConversation(t)
 	socket := buyer.OpenSocket(t)
 
 	seller.SendMessage(t, conversation, "Yes")
@@ -84,7 +84,7 @@ func TestSendMessage_NotifiesRecipientSocket(t *testing.T) {
 
 func TestListMessages_PagesWithLargeSequenceNumbers(t *testing.T) {
 	t.Parallel()
-	server, buyer, _, conversation := startChat(t)
+	server, buyer, _, conversation := startServerWithConversation(t)
 	server.ExecuteSQL(t, "ALTER TABLE messages ALTER sequence_number RESTART WITH 1234567")
 	second, third := buyer.SendMessage(t, conversation, "Second"), buyer.SendMessage(t, conversation, "Third")
 

@@ -5,11 +5,10 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"coachline.app/backend/api"
 	"coachline.app/backend/internal/historyfile"
-
-	"github.com/google/uuid"
 )
 
 func (c *Controller) ImportServiceEntries(ctx *gin.Context) error {

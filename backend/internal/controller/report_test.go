@@ -25,7 +25,7 @@ func TestCreateReport_KeepsCopyOfReportedText(t *testing.T) {
 
 func TestCreateReport_RejectsMessageOfAnotherConversation(t *testing.T) {
 	t.Parallel()
-	server, buyer, _, conversation := startChat(t)
+	server, buyer, _, conversation := startServerWithConversation(t)
 	body := testutil.JSON{"targetType": "message", "targetId": buyer.SendMessage(t, conversation, "Private").ID, "reason": "Spam"}
 
 	server.CreateOwner(t).Post(t, "/reports", body).AssertNotFound(t)
@@ -73,7 +73,7 @@ func TestDecideReport_CoversReviewThatWasRewrittenMeanwhile(t *testing.T) {
 
 func TestDecideReport_UpheldMessageLosesItsText(t *testing.T) {
 	t.Parallel()
-	server, buyer, seller, conversation := startChat(t)
+	server, buyer, seller, conversation := startServerWithConversation(t)
 	seller.CreateReport(t, "message", buyer.SendMessage(t, conversation, "Insult").ID)
 
 	server.DecideReports(t, "uphold")

@@ -1,10 +1,10 @@
 package database
 
 import (
-	"errors"
 	"fmt"
 	"strings"
 
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -19,28 +19,24 @@ var IgnoreConflict = clause.OnConflict{DoNothing: true}
 
 // FindOne returns the first row of query, or a not-found error that names resource.
 func FindOne[T any](query *gorm.DB, resource string) (T, error) {
-	var row T
-	err := query.Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	row, isFound, err := FindOptional[T](query, resource)
+	if err == nil && !isFound {
 		return row, apperror.NewNotFound(resource)
 	}
-	return row, WrapError(err, "load "+resource)
+	return row, err
 }
 
 // FindOptional returns the first row of query, and whether there is one.
 func FindOptional[T any](query *gorm.DB, resource string) (T, bool, error) {
-	row, err := FindOne[T](query, resource)
-	if apperror.IsKind(err, apperror.NotFound) {
-		return row, false, nil
-	}
-	return row, err == nil, err
+	rows, err := FindAll[T](query.Limit(1), resource)
+	return lo.FirstOrEmpty(rows), err == nil && len(rows) > 0, err
 }
 
 // FindAll returns every row of query. The result is never nil.
 func FindAll[T any](query *gorm.DB, resource string) ([]T, error) {
 	rows := []T{}
-	err := query.Find(&rows).Error
-	return rows, WrapError(err, "list "+resource)
+	err := scanRows(query, &rows)
+	return rows, WrapError(err, "load "+resource)
 }
 
 // CountRows returns the number of rows of query.

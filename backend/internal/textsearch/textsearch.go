@@ -12,7 +12,8 @@ import (
 )
 
 const (
-	maxQueryTokens = 8
+	maxQueryTokens  = 8
+	maxPrefixLength = 20
 	// maxKeyLength keeps a key below PostgreSQL's 2 KiB limit per term. Normalization can
 	// expand one character to 18.
 	maxKeyLength = 200
@@ -59,9 +60,30 @@ func BuildKeyVector(names ...string) string {
 	return strings.Join(lo.Map(names, func(name string, _ int) string { return BuildKey(name) }), " ")
 }
 
+// BuildPrefixVector returns a tsvector literal with every prefix of the terms in vector.
+func BuildPrefixVector(vector string) string {
+	var prefixes []string
+	for term := range strings.FieldsSeq(vector) {
+		for byteOffset := range lo.Substring(term, 0, maxPrefixLength+1) {
+			prefixes = append(prefixes, term[:byteOffset])
+		}
+	}
+	return strings.Join(lo.Compact(lo.Uniq(prefixes)), " ")
+}
+
 // BuildQuery returns a tsquery literal that matches when every token of text, or its
 // key, is a prefix of a stored term. It is empty when text has no token.
 func BuildQuery(text string) string {
+	return buildQuery(text, ":*")
+}
+
+// BuildExactQuery is BuildQuery for vectors that store their prefixes. A GIN index can skip
+// through the rows of an exact term, but must read all rows of a prefix.
+func BuildExactQuery(text string) string {
+	return buildQuery(text, "")
+}
+
+func buildQuery(text, termSuffix string) string {
 	var alternatives []string
 	for _, spelling := range ListSpellings(text) {
 		tokens := SplitTokens(spelling)
@@ -69,8 +91,8 @@ func BuildQuery(text string) string {
 			return ""
 		}
 		alternatives = append(alternatives,
-			strings.Join(lo.Slice(tokens, 0, maxQueryTokens), ":* & ")+":*",
-			BuildKey(spelling)+":*")
+			strings.Join(lo.Slice(tokens, 0, maxQueryTokens), termSuffix+" & ")+termSuffix,
+			BuildKey(spelling)+termSuffix)
 	}
 	return strings.Join(lo.Uniq(alternatives), " | ")
 }

@@ -62,9 +62,9 @@ func scoreMatch(match city, matchedKey, queryKey, preferredCountry string) int {
 	score := match.population + 1
 	if matchedKey == queryKey {
 		score *= exactMatchWeight
-	}
-	if matchedKey == BuildSearchKey(match.Name) {
-		score *= primaryNameWeight
+		if matchedKey == BuildSearchKey(match.Name) {
+			score *= primaryNameWeight
+		}
 	}
 	if match.Country == preferredCountry {
 		score *= countryWeight

@@ -15,31 +15,45 @@ import (
 	"coachline.app/backend/internal/service/garage"
 )
 
+const detailColumns = `description, model, vin, engine, color, fits_models, vehicle_id,
+	ARRAY(SELECT media_key FROM listing_photos WHERE listing_id = listings.id ORDER BY position),
+	CASE WHEN show_history THEN (SELECT entry_count FROM vehicles WHERE vehicles.id = vehicle_id) END,
+	seller_id, coalesce(business_name, display_name), pro_profiles.id, users.created_at`
+
 type detailRow struct {
-	model.Listing
-	PhotoKeys          pq.StringArray `gorm:"type:text[]"`
-	EntryCount         *int
-	VerifiedEntryCount *int
-	IsOwn              bool
-	IsSaved            bool
-	ConversationID     *uuid.UUID
-	SellerName         string
-	SellerProID        *uuid.UUID
-	SellerCreatedAt    time.Time
+	summaryRow
+	Description     string
+	Model           string
+	VIN             string
+	Engine          string
+	Color           string
+	FitsModels      pq.StringArray
+	VehicleID       *uuid.UUID
+	PhotoKeys       pq.StringArray
+	EntryCount      *int
+	SellerID        uuid.UUID
+	SellerName      string
+	SellerProID     *uuid.UUID
+	SellerCreatedAt time.Time
+	ConversationID  *uuid.UUID
+}
+
+// ListScanTargets follows the order of the columns in GetListing.
+func (r *detailRow) ListScanTargets() []any {
+	return append(r.summaryRow.ListScanTargets(),
+		&r.Description, &r.Model, &r.VIN, &r.Engine, &r.Color, &r.FitsModels, &r.VehicleID, &r.PhotoKeys, &r.EntryCount,
+		&r.SellerID, &r.SellerName, &r.SellerProID, &r.SellerCreatedAt, &r.ConversationID)
 }
 
 // GetListing returns a published listing, or any listing of viewerID.
 func (s *Service) GetListing(ctx context.Context, viewerID, listingID uuid.UUID) (api.Listing, error) {
+	conversationID := gorm.Expr("CAST(NULL AS uuid)")
+	if viewerID != uuid.Nil {
+		conversationID = gorm.Expr("(SELECT id FROM conversations WHERE listing_id = listings.id AND buyer_id = ?)", viewerID)
+	}
 	row, err := database.FindOne[detailRow](selectReadable(s.DB.WithContext(ctx), viewerID, listingID).
-		Select(`listings.*, entry_count, verified_entry_count, `+viewerColumns+`,
-			ARRAY(SELECT media_key FROM listing_photos WHERE listing_id = listings.id ORDER BY position) AS photo_keys,
-			(SELECT id FROM conversations WHERE listing_id = listings.id AND buyer_id = ?) AS conversation_id,
-			coalesce(business_name, display_name) AS seller_name,
-			pro_profiles.id AS seller_pro_id,
-			users.created_at AS seller_created_at`, viewerID, viewerID, viewerID).
-		Joins(`JOIN users ON users.id = seller_id
-			LEFT JOIN pro_profiles ON user_id = seller_id AND status = 'verified'
-			LEFT JOIN vehicles ON vehicles.id = vehicle_id AND show_history`), "listing")
+		Select("?, "+detailColumns+", ?", buildSummaryColumns(viewerID), conversationID).
+		Joins("JOIN users ON users.id = seller_id LEFT JOIN pro_profiles ON user_id = seller_id AND status = 'verified'"), "listing")
 	return buildListingResponse(row), err
 }
 

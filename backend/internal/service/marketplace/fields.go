@@ -87,6 +87,7 @@ func (s *Service) indexListing(listing *model.Listing) {
 	if listing.Year != nil {
 		names = append(names, strconv.Itoa(*listing.Year))
 	}
-	texts := slices.Concat(names, []string{listing.Title, listing.Description, listing.Engine, listing.Color})
-	listing.SearchTerms = textsearch.BuildVector(texts...) + " " + textsearch.BuildKeyVector(names...)
+	nameTerms := textsearch.BuildVector(append(names, listing.Title)...) + " " + textsearch.BuildKeyVector(names...)
+	wholeWordTerms := textsearch.BuildVector(listing.Description, listing.Engine, listing.Color)
+	listing.SearchTerms = nameTerms + " " + textsearch.BuildPrefixVector(nameTerms) + " " + wholeWordTerms
 }

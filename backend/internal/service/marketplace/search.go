@@ -11,8 +11,14 @@ import (
 	"coachline.app/backend/api"
 	"coachline.app/backend/internal/apperror"
 	"coachline.app/backend/internal/database"
-	"coachline.app/backend/internal/model"
-	"coachline.app/backend/internal/textsearch"
+)
+
+// A text search reads sampleSize listings in sort order. With minSampleMatches among them it
+// reads on, up to maxScanSize, and otherwise it uses the text index.
+const (
+	sampleSize       = 400
+	minSampleMatches = 2
+	maxScanSize      = 12_000
 )
 
 var keysetBySort = map[api.ListingSort]database.Keyset[summaryRow]{
@@ -26,67 +32,90 @@ var keysetBySort = map[api.ListingSort]database.Keyset[summaryRow]{
 
 func getPriceKey(row summaryRow) []any { return []any{row.Price, row.ID} }
 
+// search is one request for a page of the Market.
+type search struct {
+	params   api.SearchListingsParams
+	viewerID uuid.UUID
+	keyset   database.Keyset[summaryRow]
+	// indexPrefix holds the parameters that precede the sort columns in an index.
+	indexPrefix api.SearchListingsParams
+}
+
 // SearchListings returns the published listings that match params.
 func (s *Service) SearchListings(ctx context.Context, viewerID uuid.UUID, params api.SearchListingsParams) (api.ListingPage, error) {
 	sort := lo.FromPtrOr(params.Sort, api.ListingSortNewest)
-	comparesPrices := sort != api.ListingSortNewest || params.PriceMin != nil || params.PriceMax != nil
-	if comparesPrices && params.Currency == nil {
+	sortsByPrice := sort != api.ListingSortNewest
+	if (sortsByPrice || params.PriceMin != nil || params.PriceMax != nil) && params.Currency == nil {
 		return api.ListingPage{}, apperror.NewFieldError("currency", "required")
 	}
-	db := s.DB.WithContext(ctx)
-	if !isIndexPrefix(params) {
-		db = database.WithCustomPlans(db)
-	}
-	keyset, request := keysetBySort[sort], database.PageRequest{Cursor: params.Cursor, Limit: params.Limit}
-	matches, err := selectMatchesOfKinds(db, params, keyset, request)
-	if err != nil {
-		return api.ListingPage{}, err
-	}
-	page, err := keyset.FindPage(selectSummaryColumns(matches, viewerID), request)
+	page, err := search{params: params, viewerID: viewerID, keyset: keysetBySort[sort], indexPrefix: api.SearchListingsParams{
+		Kind: params.Kind, Brand: params.Brand, Currency: lo.Ternary(sortsByPrice, params.Currency, nil),
+		Sort: params.Sort, Cursor: params.Cursor, Limit: params.Limit,
+	}}.findPage(s.DB.WithContext(ctx))
 	return buildListingPage(page), err
 }
 
-// isIndexPrefix reports that an index returns the matches in order whatever the values are.
-func isIndexPrefix(params api.SearchListingsParams) bool {
-	indexed := api.SearchListingsParams{Kind: params.Kind, Brand: params.Brand, Sort: params.Sort, Cursor: params.Cursor, Limit: params.Limit}
-	if lo.FromPtrOr(params.Sort, api.ListingSortNewest) != api.ListingSortNewest {
-		indexed.Currency = params.Currency
+func (s search) findPage(db *gorm.DB) (database.Page[summaryRow], error) {
+	// One plan suits all values only when the page is a single range of an index.
+	if s.params != s.indexPrefix || len(lo.FromPtr(s.params.Brand)) > 1 {
+		db = database.WithCustomPlans(db)
 	}
-	return params == indexed && len(lo.FromPtr(params.Brand)) <= 1
+	if buildTextQuery(s.params) != nil && s.params.ProID == nil {
+		return s.findTextPage(db)
+	}
+	matches, err := s.selectSortable(db, s.params)
+	if err != nil {
+		return database.Page[summaryRow]{}, err
+	}
+	return s.findPageIn(matches)
 }
 
-// selectMatchesOfKinds merges a page of each kind when params names none, because every
-// search index starts with kind.
-func selectMatchesOfKinds(db *gorm.DB, params api.SearchListingsParams, keyset database.Keyset[summaryRow], request database.PageRequest) (*gorm.DB, error) {
+// findTextPage chooses the plan from a sample. The planner takes words to be independent,
+// and would read every listing in order for two common words that never occur together.
+func (s search) findTextPage(db *gorm.DB) (database.Page[summaryRow], error) {
+	page, err := s.findPageInLeading(db, sampleSize)
+	if err == nil && page.NextCursor.IsNull() && len(page.Rows) >= minSampleMatches {
+		page, err = s.findPageInLeading(db, maxScanSize)
+	}
+	if err != nil || !page.NextCursor.IsNull() {
+		return page, err
+	}
+	// OFFSET 0 makes PostgreSQL plan the subquery without regard to the outer order.
+	return s.findPageIn(db.Table("(? OFFSET 0) AS listings", selectMatches(db, s.params)))
+}
+
+// findPageInLeading searches only the first rowCount listings in sort order.
+func (s search) findPageInLeading(db *gorm.DB, rowCount int) (database.Page[summaryRow], error) {
+	leadingParams := s.indexPrefix
+	leadingParams.Limit = &rowCount
+	leading, err := s.selectSortable(db, leadingParams)
+	if err == nil {
+		leading, err = s.keyset.SelectPage(leading, getPageRequest(leadingParams))
+	}
+	if err != nil {
+		return database.Page[summaryRow]{}, err
+	}
+	return s.findPageIn(applyFilters(db.Table("(?) AS listings", leading), s.params))
+}
+
+func (s search) findPageIn(matches *gorm.DB) (database.Page[summaryRow], error) {
+	return s.keyset.FindPage(selectSummaryColumns(matches, s.viewerID), getPageRequest(s.params))
+}
+
+// selectSortable selects the matches of params. Without a kind it merges a page of each
+// kind, because every search index starts with kind.
+func (s search) selectSortable(db *gorm.DB, params api.SearchListingsParams) (*gorm.DB, error) {
 	if params.Kind != nil || params.ProID != nil {
 		return selectMatches(db, params), nil
 	}
-	cars, carErr := keyset.SelectPage(selectMatches(db, params).Where("kind = 'car'"), request)
-	parts, partErr := keyset.SelectPage(selectMatches(db, params).Where("kind = 'part'"), request)
+	cars, carErr := s.keyset.SelectPage(selectMatches(db, params).Where("kind = 'car'"), getPageRequest(params))
+	parts, partErr := s.keyset.SelectPage(selectMatches(db, params).Where("kind = 'part'"), getPageRequest(params))
 	if err := cmp.Or(carErr, partErr); err != nil {
 		return nil, err
 	}
 	return db.Table("((?) UNION ALL (?)) AS listings", cars, parts), nil
 }
 
-func selectMatches(db *gorm.DB, params api.SearchListingsParams) *gorm.DB {
-	query := db.Table("listings").Where(model.ListingIsPublished)
-	query = filterOptional(query, "kind = ?", params.Kind)
-	query = filterOptional(query, "brand IN ?", params.Brand)
-	query = filterOptional(query, "year >= ?", params.YearMin)
-	query = filterOptional(query, "year <= ?", params.YearMax)
-	query = filterOptional(query, "currency = ?", params.Currency)
-	query = filterOptional(query, "price >= ?", params.PriceMin)
-	query = filterOptional(query, "price <= ?", params.PriceMax)
-	query = filterOptional(query, "condition IN ?", params.Condition)
-	query = filterOptional(query, "country IN ?", params.Country)
-	query = filterOptional(query, "seller_id = (SELECT user_id FROM pro_profiles WHERE id = ? AND status = 'verified')", params.ProID)
-	return filterOptional(query, "search_terms @@ CAST(? AS tsquery)", lo.EmptyableToPtr(textsearch.BuildQuery(lo.FromPtr(params.Q))))
-}
-
-func filterOptional[T any](query *gorm.DB, condition string, value *T) *gorm.DB {
-	if value == nil {
-		return query
-	}
-	return query.Where(condition, *value)
+func getPageRequest(params api.SearchListingsParams) database.PageRequest {
+	return database.PageRequest{Cursor: params.Cursor, Limit: params.Limit}
 }

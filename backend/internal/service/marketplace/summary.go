@@ -9,6 +9,7 @@ import (
 	"github.com/lib/pq"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"coachline.app/backend/api"
 	"coachline.app/backend/internal/database"
@@ -16,16 +17,10 @@ import (
 	"coachline.app/backend/internal/service/catalog"
 )
 
-const (
-	storedSummaryColumns = `id, kind, state, title, price, currency, country, condition, make, year, mileage,
-		mileage_unit, transmission, matching_numbers, part_number, moderated_at, published_at, created_at`
-	// viewerColumns takes the viewer's id twice.
-	viewerColumns = `seller_id = ? AS is_own,
-		EXISTS (SELECT FROM favorites WHERE listing_id = listings.id AND user_id = ?) AS is_saved`
-	summaryColumns = storedSummaryColumns + `,
-		(SELECT media_key FROM listing_photos WHERE listing_id = listings.id AND position = 0) AS cover_key,
-		(SELECT verified_entry_count FROM vehicles WHERE vehicles.id = vehicle_id AND show_history) AS verified_entry_count`
-)
+const summaryColumns = `listings.id, kind, state, title, price, currency, listings.country, condition, make, year, mileage,
+	mileage_unit, transmission, matching_numbers, part_number, moderated_at, published_at, listings.created_at,
+	(SELECT media_key FROM listing_photos WHERE listing_id = listings.id AND position = 0),
+	CASE WHEN show_history THEN (SELECT verified_entry_count FROM vehicles WHERE vehicles.id = vehicle_id) END`
 
 // Service implements the Market routes.
 type Service struct {
@@ -37,6 +32,15 @@ type summaryRow struct {
 	api.ListingSummary
 	PublishedAt *time.Time
 	CreatedAt   time.Time
+}
+
+// ListScanTargets follows the order of buildSummaryColumns.
+func (r *summaryRow) ListScanTargets() []any {
+	return []any{
+		&r.ID, &r.Kind, &r.State, &r.Title, &r.Price, &r.Currency, &r.Country, &r.Condition, &r.Make, &r.Year, &r.Mileage,
+		&r.MileageUnit, &r.Transmission, &r.MatchingNumbers, &r.PartNumber, &r.ModeratedAt, &r.PublishedAt, &r.CreatedAt,
+		&r.CoverKey, &r.VerifiedEntryCount, &r.IsOwn, &r.IsSaved,
+	}
 }
 
 var ownListingKeyset = database.Keyset[summaryRow]{
@@ -73,10 +77,14 @@ func redactSummary(summary api.ListingSummary) api.ListingSummary {
 }
 
 func selectSummaryColumns(query *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return query.Select("?", buildSummaryColumns(viewerID))
+}
+
+func buildSummaryColumns(viewerID uuid.UUID) clause.Expr {
 	if viewerID == uuid.Nil {
-		return query.Select(summaryColumns)
+		return gorm.Expr(summaryColumns + ", false, false")
 	}
-	return query.Select(summaryColumns+", "+viewerColumns, viewerID, viewerID)
+	return gorm.Expr(summaryColumns+", seller_id = ?, EXISTS (SELECT FROM favorites WHERE listing_id = listings.id AND user_id = ?)", viewerID, viewerID)
 }
 
 func buildListingPage(page database.Page[summaryRow]) api.ListingPage {
