@@ -3,6 +3,7 @@ package historyfile
 import (
 	"bytes"
 	"errors"
+	"fmt"
 	"strconv"
 	"strings"
 
@@ -11,7 +12,7 @@ import (
 )
 
 // maxWorkbookBytes bounds both the unzipped XML and the text that shared strings expand to.
-const maxWorkbookBytes = 64 << 20
+const maxWorkbookBytes = 32 << 20
 
 func readWorkbook(content []byte) (sheet, error) {
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxWorkbookBytes})
@@ -39,20 +40,22 @@ func readActiveSheet(workbook *excelize.File) (sheet, error) {
 	defer displayedRows.Close()
 
 	result := sheet{uses1904Epoch: lo.FromPtr(properties.Date1904)}
-	textBytes := 0
+	var cellCount, textBytes int
 	for line := 1; storedRows.Next() && displayedRows.Next() && !result.isFull(); line++ {
 		stored, err := storedRows.Columns(excelize.Options{RawCellValue: true})
 		if err != nil {
 			return sheet{}, err
 		}
-		if textBytes += lo.SumBy(stored, func(cell string) int { return len(cell) + 1 }); textBytes > maxWorkbookBytes {
-			return sheet{}, errors.New("its text exceeds 64 MiB")
+		cellCount += len(stored)
+		textBytes += lo.SumBy(stored, func(cell string) int { return len(cell) })
+		if cellCount > maxCellCount || textBytes > maxWorkbookBytes {
+			return sheet{}, fmt.Errorf("the sheet exceeds %d cells or %d MiB of text", maxCellCount, maxWorkbookBytes>>20)
 		}
 		displayed, err := displayedRows.Columns()
 		if err != nil {
 			return sheet{}, err
 		}
-		result.addRow(line, lo.ZipBy2(stored, displayed, convertCell))
+		result.addRow(line, lo.ZipBy2(lo.Slice(stored, 0, maxColumnCount), lo.Slice(displayed, 0, maxColumnCount), convertCell))
 	}
 	return result, storedRows.Error()
 }

@@ -1,11 +1,13 @@
 package historyfile_test
 
 import (
+	"fmt"
 	"testing"
 	"time"
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 	"github.com/xuri/excelize/v2"
 
 	"coachline.app/backend/api"
@@ -46,4 +48,19 @@ func TestParse_NeverReadsPointOfNumericCellAsGrouping(t *testing.T) {
 	actual := describeEntries(t, buildWorkbook(`0.00 "€"`, 121.275), answers{DecimalMark: new(api.DecimalMarkComma)})
 
 	assert.Equal(t, []string{"2011-02-01|1609|Oil||121.28 EUR"}, actual)
+}
+
+func TestParse_RejectsSheetWithTooManyCells(t *testing.T) {
+	t.Parallel()
+	workbook := excelize.NewFile()
+	defer workbook.Close()
+	writer := lo.Must(workbook.NewStreamWriter("Sheet1"))
+	for rowIndex := range 100 {
+		require.NoError(t, writer.SetRow(fmt.Sprint("XFD", rowIndex+1), []any{1}))
+	}
+	require.NoError(t, writer.Flush())
+
+	_, err := parseFile(lo.Must(workbook.WriteToBuffer()).String(), answers{})
+
+	assert.ErrorContains(t, err, "exceeds 1000000 cells")
 }

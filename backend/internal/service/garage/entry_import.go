@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/samber/lo"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"coachline.app/backend/api"
@@ -18,6 +19,9 @@ import (
 
 const previewSize = 50
 
+// runningImports bounds the memory and processor time of all imports in this process.
+var runningImports = semaphore.NewWeighted(2)
+
 // ImportEntries adds the rows of a CSV or .xlsx file that the history does not have yet,
 // all or none. With params.DryRun it only reports what it would do.
 func (s *Service) ImportEntries(ctx context.Context, scope Scope, content io.Reader, params api.ImportServiceEntriesParams) (api.EntryImport, error) {
@@ -26,6 +30,10 @@ func (s *Service) ImportEntries(ctx context.Context, scope Scope, content io.Rea
 	if err != nil {
 		return api.EntryImport{}, err
 	}
+	if err := runningImports.Acquire(ctx, 1); err != nil {
+		return api.EntryImport{}, err
+	}
+	defer runningImports.Release(1)
 	result, err := historyfile.Parse(content, historyfile.Options{
 		ImportServiceEntriesParams: params, TargetUnit: vehicle.MileageUnit, LatestDate: db.NowFunc().Add(maxUTCOffset),
 	})
