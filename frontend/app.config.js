@@ -1,12 +1,8 @@
-const { AndroidConfig, withGradleProperties } = require("expo/config-plugins");
-
 const { version } = require("./package.json");
 
 const APP_ID = "app.coachline";
 const NAVY = "#070D1B";
 const LANGUAGES = ["en", "nl", "fr", "de"];
-// Android's default of 6 MB is too small for a large offline garage.
-const ASYNC_STORAGE_SIZE_MB = "200";
 
 const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const androidServicesFile = process.env.GOOGLE_SERVICES_JSON;
@@ -25,16 +21,6 @@ const buildIosStrings = language => {
 		},
 	};
 };
-
-const withAsyncStorageSize = config =>
-	withGradleProperties(config, gradleConfig => {
-		AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-			gradleConfig.modResults,
-			"AsyncStorage_db_size_in_MB",
-			ASYNC_STORAGE_SIZE_MB,
-		);
-		return gradleConfig;
-	});
 
 const listOptionalPlugins = () => {
 	const plugins = [];
@@ -83,7 +69,8 @@ module.exports = {
 		blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
 	},
 	plugins: [
-		withAsyncStorageSize,
+		// Android's default of 6 MB is too small for a large offline garage.
+		["./plugins/withAsyncStorageSize", { megabytes: 200 }],
 		"expo-localization",
 		["expo-secure-store", { faceIDPermission: false }],
 		[

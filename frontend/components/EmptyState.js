@@ -30,7 +30,11 @@ export const EmptyState = ({ artwork, icon, tone, title, message, action, childr
 				</Text>
 			) : null}
 		</Column>
-		{action ? <Button {...action} /> : null}
+		{action ? (
+			<Column style={styles.action}>
+				<Button {...action} />
+			</Column>
+		) : null}
 		{children}
 	</Column>
 );
@@ -92,4 +96,5 @@ const styles = StyleSheet.create({
 	container: { flexGrow: 1, justifyContent: "center", paddingVertical: 24 },
 	artwork: { width: "100%", aspectRatio: 16 / 9, borderRadius: radii.card },
 	text: { maxWidth: 320 },
+	action: { minWidth: 200, maxWidth: "100%" },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { TextButton } from "./Button";
 import { Icon } from "./Icon";
@@ -32,14 +32,14 @@ export const Notice = ({ tone = "primary", icon, title, message, action, style }
 				color={foreground}
 			/>
 			<Column gap={6} flex={1} align="flex-start">
-				<Row wrap gap={0} style={styles.text}>
+				<View style={styles.text}>
 					{title ? (
 						<Caption color={foreground} style={styles.title}>
 							{title}
 						</Caption>
 					) : null}
 					<Caption color={foreground}>{message}</Caption>
-				</Row>
+				</View>
 				{action ? <TextButton color={foreground} {...action} /> : null}
 			</Column>
 		</Row>
@@ -62,7 +62,7 @@ export const OfflineBanner = ({ message, style }) => {
 
 const styles = StyleSheet.create({
 	notice: { padding: 12, borderRadius: radii.field },
-	text: { columnGap: 8, maxWidth: "100%" },
+	text: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, maxWidth: "100%" },
 	title: { fontWeight: "700" },
 	banner: { borderRadius: 0, paddingHorizontal: spacing.screen, paddingVertical: 9 },
 });

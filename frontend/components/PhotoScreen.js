@@ -43,7 +43,9 @@ export const PhotoScreen = ({
 				style={[
 					styles.topBar,
 					{ height: topBarHeight, paddingTop: topBarHeight - heights.topBar },
-					isCollapsed ? { backgroundColor: colors.surface } : styles.floating,
+					isCollapsed
+						? { backgroundColor: colors.surface, boxShadow: `0 1px 0 ${colors.outline}` }
+						: styles.floating,
 				]}
 			>
 				<BackButton variant={buttonVariant} />

@@ -120,6 +120,8 @@ export const QueryList = ({
 			}
 			onEndReached={loadNextPage}
 			windowSize={5}
+			// Android's default clipping detaches sticky rows and focused search boxes.
+			removeClippedSubviews={false}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
 			contentContainerStyle={[styles.grow, { paddingBottom: insets.bottom }]}

@@ -32,5 +32,5 @@ export const FactGrid = ({ facts }) => (
 
 const styles = StyleSheet.create({
 	section: { marginTop: 6 },
-	fact: { flexBasis: "45%", flexGrow: 1, gap: 2 },
+	fact: { minWidth: "47%", maxWidth: "100%", gap: 2 },
 });

@@ -46,7 +46,7 @@ const useTextTranslation = (title, text) => {
 };
 
 /** A person's text with an optional title. Unless `isOwn`, it offers translation on the device. */
-export const TranslatableText = ({ title, text, isOwn }) => {
+export const TranslatableText = ({ title, titleVariant = "title", text, isOwn }) => {
 	const { t } = useTranslation();
 	const { data: translation, isPending, mutate, reset } = useTextTranslation(title, text);
 	const status = translation?.status;
@@ -56,7 +56,7 @@ export const TranslatableText = ({ title, text, isOwn }) => {
 	return (
 		<Column gap={6}>
 			{title ? (
-				<Text variant="title" role="heading" selectable>
+				<Text variant={titleVariant} role="heading" selectable>
 					{translation?.title ?? title}
 				</Text>
 			) : null}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useApiQuery } from "./useApi";
 import { PERSISTED_QUERY } from "../services/resultCache";
+import { sortByLabel } from "../utils/text";
 
 const CATALOG_STALE_TIME_MS = 60 * 60 * 1000;
 
@@ -21,14 +22,14 @@ export const useCatalog = name => {
 	});
 
 	return useMemo(() => {
-		const collator = new Intl.Collator(language);
-		const options = (data?.items ?? [])
-			.map(item => ({
+		const options = sortByLabel(
+			(data?.items ?? []).map(item => ({
 				value: item.key,
 				label: item.name ?? item.labels[language],
 				aliases: item.aliases,
-			}))
-			.sort((first, second) => collator.compare(first.label, second.label));
+			})),
+			language,
+		);
 		return {
 			options,
 			listLabels: keys =>

@@ -1,14 +1,11 @@
-import {
-	DefaultTheme,
-	NavigationContainer,
-	useNavigationContainerRef,
-} from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useMemo, useState } from "react";
 
 import { createLinking } from "./linking";
+import { navigationRef } from "./navigationRef";
 import { formScreens, privateScreens, publicScreens } from "./routes";
 import { ScreenLayout } from "./ScreenLayout";
 import { TabNavigator } from "./TabNavigator";
@@ -51,11 +48,10 @@ export const RootNavigator = () => {
 	const theme = useTheme();
 	const { notifications } = useAdapters();
 	const { user, scope } = useSession();
-	const navigationRef = useNavigationContainerRef();
 	const [isReady, setIsReady] = useState(false);
 	const linking = useMemo(() => createLinking(notifications), [notifications]);
 	const status = getSessionStatus(user);
-	useSessionRouting(navigationRef, isReady);
+	useSessionRouting(isReady);
 	useUserSync();
 
 	const handleReady = () => {

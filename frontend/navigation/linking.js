@@ -5,7 +5,7 @@ const URL_PREFIX = "coachline://";
 const LINK_CONFIG = {
 	initialRouteName: "Tabs",
 	screens: {
-		Tabs: { screens: { Garage: "transfers/:transferId" } },
+		Tabs: { screens: { Garage: { path: "garage", alias: ["transfers/:transferId"] } } },
 		VehicleDetail: "vehicles/:vehicleId",
 		ProProfile: "pros/:proId",
 		ListingDetail: "listings/:listingId",

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 
+import { navigationRef } from "./navigationRef";
 import { useSession } from "../context/SessionContext";
 
 export const getSessionStatus = user => {
@@ -8,7 +9,7 @@ export const getSessionStatus = user => {
 };
 
 /** Navigates when the user signs in, completes onboarding, signs out, or the session expires. */
-export const useSessionRouting = (navigationRef, isNavigationReady) => {
+export const useSessionRouting = isNavigationReady => {
 	const { user, hasExpired, pendingActionRef } = useSession();
 	const status = getSessionStatus(user);
 	const previousStatusRef = useRef(status);

@@ -27,8 +27,9 @@ export const createQueryClient = reportError =>
 
 /** Feeds connectivity and app focus to TanStack Query until the returned function is called. */
 export const observeDeviceState = reachabilityUrl => {
-	// By default, iOS probes a Google host.
+	// Online means that the API answers. By default, the platforms probe a Google host.
 	configureNetInfo({
+		useNativeReachability: false,
 		reachabilityUrl,
 		reachabilityMethod: "GET",
 		reachabilityTest: async response => response.status === 204,

@@ -3,6 +3,8 @@ import en from "i18n-iso-countries/langs/en.json";
 import fr from "i18n-iso-countries/langs/fr.json";
 import nl from "i18n-iso-countries/langs/nl.json";
 
+import { sortByLabel } from "./text";
+
 // Hermes has no Intl.DisplayNames, so the names are bundled.
 const countriesByLanguage = {
 	en: en.countries,
@@ -14,12 +16,11 @@ const countriesByLanguage = {
 export const getCountryName = (countryCode, language) =>
 	[countriesByLanguage[language][countryCode] ?? countryCode].flat()[0];
 
-export const listCountryOptions = language => {
-	const collator = new Intl.Collator(language);
-	return Object.keys(countriesByLanguage[language])
-		.map(countryCode => ({
+export const listCountryOptions = language =>
+	sortByLabel(
+		Object.keys(countriesByLanguage[language]).map(countryCode => ({
 			value: countryCode,
 			label: getCountryName(countryCode, language),
-		}))
-		.sort((first, second) => collator.compare(first.label, second.label));
-};
+		})),
+		language,
+	);

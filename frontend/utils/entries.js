@@ -2,6 +2,7 @@ import { groupBy, isNotNil, orderBy } from "es-toolkit";
 
 import { getYear } from "./dates";
 import { sumByCurrency } from "./numbers";
+import { joinDetails } from "./text";
 
 /** @typedef {import("../services/api/schema").ServiceEntry} ServiceEntry */
 
@@ -39,6 +40,13 @@ export const buildHistoryRows = (entries, { hasOlderEntries }) => {
 		];
 	});
 };
+
+/** Returns the date of `entry`, and its mileage if it has one. */
+export const formatEntryFacts = (entry, mileageUnit, { formatDate, formatDistance }) =>
+	joinDetails(
+		formatDate(entry.date),
+		isNotNil(entry.mileage) && formatDistance(entry.mileage, mileageUnit),
+	);
 
 /** Whether a verified entry was written for a car described differently from `vehicle`. */
 export const hasIdentityMismatch = (entry, vehicle) =>

@@ -1,4 +1,11 @@
-import { deburr } from "es-toolkit";
+import { deburr, memoize } from "es-toolkit";
+
+const getCollator = memoize(language => new Intl.Collator(language));
+
+export const sortByLabel = (options, language) =>
+	[...options].sort((first, second) =>
+		getCollator(language).compare(first.label, second.label),
+	);
 
 const foldText = text => deburr(text).toLowerCase();
 

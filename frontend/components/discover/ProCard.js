@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useCatalog } from "../../hooks/useCatalog";
 import { radii } from "../../theme/metrics";
@@ -21,7 +21,7 @@ export const ProCard = ({ pro, onPress }) => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const labels = useCatalog("specializations").listLabels(pro.specializations);
-	const visibleCount = labels.slice(0, 2).join("").length > MAX_BADGE_CHARACTERS ? 1 : 2;
+	const visibleCount = labels.join("").length > MAX_BADGE_CHARACTERS ? 1 : 2;
 
 	return (
 		<Card
@@ -37,14 +37,10 @@ export const ProCard = ({ pro, onPress }) => {
 		>
 			<MediaImage mediaKey={pro.coverKey} size="thumbnail" style={styles.photo} />
 			<Column gap={2} flex={1}>
-				<Row gap={4}>
-					<Text variant="heading" numberOfLines={2}>
-						{pro.businessName}
-					</Text>
-					<View role="img" aria-label={t("pro.verified")}>
-						<Icon name="shield-checkmark" size={16} color="success" />
-					</View>
-				</Row>
+				<Text variant="heading" aria-label={`${pro.businessName}, ${t("pro.verified")}`}>
+					{`${pro.businessName}\u00a0`}
+					<Icon name="shield-checkmark" size={15} color="success" />
+				</Text>
 				<RatingLine pro={pro} />
 				<Row wrap gap={6} style={styles.badges}>
 					{labels.slice(0, visibleCount).map(label => (

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
 
 import { Field } from "./Field";
 import { SelectBox } from "./SelectBox";
@@ -14,6 +14,8 @@ import { Column } from "../Layout";
 import { Sheet } from "../sheets/Sheet";
 
 const FIRST_DATE = `${LIMITS.firstModelYear}-01-01`;
+// On a narrower phone, a half-width field has room only for the date.
+const MIN_WIDTH_FOR_ICON = 390;
 
 const CalendarSheet = ({ label, value, onChange, onClose, ...bounds }) => {
 	const { t } = useTranslation();
@@ -55,6 +57,7 @@ export const DateField = ({
 	const { t } = useTranslation();
 	const { formatDate } = useFormatter();
 	const { datePicker } = useAdapters();
+	const { width } = useWindowDimensions();
 	const { field, fieldState } = useController({ control, name });
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const pickerProps = {
@@ -71,7 +74,8 @@ export const DateField = ({
 		<Field label={label} error={fieldState.error} hint={hint}>
 			<SelectBox
 				label={label}
-				icon="calendar-outline"
+				icon={width < MIN_WIDTH_FOR_ICON ? null : "calendar-outline"}
+				hasChevron={false}
 				text={field.value && formatDate(field.value)}
 				placeholder={emptyLabel ?? t("common.choose")}
 				hasError={fieldState.invalid}

@@ -114,7 +114,9 @@ export const FormScreen = ({
 				>
 					<FormError control={form.control} mentionsFields />
 					<UploadProgress />
-					{Buttons ? <Buttons form={form} onSubmit={submit} /> : (
+					{Buttons ? (
+						<Buttons form={form} onSubmit={submit} />
+					) : (
 						<SubmitButton
 							control={form.control}
 							label={submitLabel ?? t("common.save")}

@@ -6,13 +6,21 @@ import { Touchable } from "../Touchable";
 import { InputBox } from "./Input";
 
 /** A field's box that shows a chosen value. It is a button when `onPress` is given. */
-export const SelectBox = ({ label, text, placeholder, icon, hasError, onPress }) => {
+export const SelectBox = ({
+	label,
+	text,
+	placeholder,
+	icon,
+	hasChevron = !icon,
+	hasError,
+	onPress,
+}) => {
 	const box = (
 		<InputBox icon={icon} hasError={hasError}>
 			<Text flex={1} color={text ? "text" : "textVariant"} style={styles.text}>
 				{text || placeholder}
 			</Text>
-			{icon ? null : <Icon name="chevron-down" size={16} />}
+			{hasChevron ? <Icon name="chevron-down" size={16} /> : null}
 		</InputBox>
 	);
 	return onPress ? (

@@ -14,6 +14,7 @@ export const SwitchRow = ({ value, disabled, onChange, ...rowProps }) => {
 					aria-label={rowProps.title}
 					value={value}
 					disabled={disabled}
+					aria-disabled={disabled}
 					onValueChange={onChange}
 					trackColor={{ true: colors.primary, false: colors.textVariant }}
 					thumbColor={colors.onPrimary}

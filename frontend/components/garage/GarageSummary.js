@@ -17,14 +17,14 @@ export const GarageSummary = ({ vehicles, reminders }) => {
 	const { formatMoney } = useFormatter();
 	const valuations = useGarageRecords("valuations").data ?? [];
 	const totals = sumLatestValuations(valuations, vehicles).map(({ amount, currency }) =>
-		formatMoney(amount, currency),
+		formatMoney(Math.round(amount), currency),
 	);
 	const dueCount = reminders.filter(({ state }) => state === "due").length;
 	const dividedStyle = [styles.figure, styles.divided, { borderColor: colors.outline }];
 
 	return (
 		<Card onPress={() => navigation.navigate("DueReminders")}>
-			<Row gap={12} align="stretch">
+			<Row wrap align="stretch">
 				<Column gap={0} style={styles.figure}>
 					<Text variant="heading">{vehicles.length}</Text>
 					<Caption>{t("garage.cars", { count: vehicles.length })}</Caption>
@@ -45,6 +45,6 @@ export const GarageSummary = ({ vehicles, reminders }) => {
 };
 
 const styles = StyleSheet.create({
-	figure: { flexGrow: 1, flexShrink: 1 },
-	divided: { paddingLeft: 14, borderLeftWidth: 1 },
+	figure: { flexGrow: 1 },
+	divided: { paddingLeft: 12, borderLeftWidth: 1 },
 });

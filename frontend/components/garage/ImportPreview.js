@@ -1,7 +1,7 @@
-import { isNotNil } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../hooks/useFormatter";
+import { formatEntryFacts } from "../../utils/entries";
 import { joinDetails } from "../../utils/text";
 import { Card, CardGroup } from "../Card";
 import { PickerInput, useOptions } from "../form/PickerField";
@@ -29,7 +29,7 @@ const IMPORT_FIELDS = [
 /** @param {{preview: import("../../services/api/schema").EntryImport}} props */
 export const ImportPreview = ({ preview, mileageUnit, answers, onAnswer }) => {
 	const { t } = useTranslation();
-	const { formatDate, formatDistance, formatMoney } = useFormatter();
+	const formatter = useFormatter();
 	const fieldOptions = useOptions("importField", IMPORT_FIELDS);
 	const fields = answers.columns ?? preview.columns.map(({ field }) => field);
 
@@ -73,11 +73,8 @@ export const ImportPreview = ({ preview, mileageUnit, answers, onAnswer }) => {
 		<ListRow
 			key={index}
 			title={title}
-			subtitle={joinDetails(
-				formatDate(date),
-				isNotNil(mileage) && formatDistance(mileage, mileageUnit),
-			)}
-			value={cost && formatMoney(cost, currency)}
+			subtitle={formatEntryFacts({ date, mileage }, mileageUnit, formatter)}
+			value={cost && formatter.formatMoney(cost, currency)}
 		/>
 	);
 

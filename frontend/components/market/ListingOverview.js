@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { omit } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -58,7 +59,13 @@ export const ListingOverview = ({ listing }) => {
 			{listing.moderatedAt ? (
 				<Notice tone="error" message={t("errors.content_moderated")} />
 			) : null}
-			<FactGrid facts={isCar ? listSpecifications(listing, t, formatter) : partFacts} />
+			<FactGrid
+				facts={
+					isCar
+						? listSpecifications(omit(listing, ["condition"]), t, formatter)
+						: partFacts
+				}
+			/>
 			{listing.showHistory && listing.entryCount > 0 ? (
 				<PublicHistory listing={listing} />
 			) : null}

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { isNotNil } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../hooks/useFormatter";
 import { useListingHistory } from "../../hooks/useListings";
-import { hasIdentityMismatch } from "../../utils/entries";
+import { formatEntryFacts, hasIdentityMismatch } from "../../utils/entries";
 import { joinDetails } from "../../utils/text";
 import { CardGroup } from "../Card";
 import { IdentityNote } from "../garage/VerifiedBadge";
@@ -20,11 +19,10 @@ export const HISTORY_PREVIEW_COUNT = 3;
 export const PublicEntryRow = ({ entry, car, linksToPro = true }) => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const { formatDate, formatDistance } = useFormatter();
-	const facts = joinDetails(
-		formatDate(entry.date),
-		isNotNil(entry.mileage) &&
-			formatDistance(entry.mileage, entry.mileageUnit ?? car.mileageUnit),
+	const facts = formatEntryFacts(
+		entry,
+		entry.mileageUnit ?? car.mileageUnit,
+		useFormatter(),
 	);
 	return (
 		<ListRow

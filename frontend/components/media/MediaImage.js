@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -22,12 +23,14 @@ const useImageSource = ({ mediaKey, uri, size, visibility }) => {
 		gcTime: 0,
 	});
 
-	if (uri || storedUri) return { uri: uri ?? storedUri };
-	if (!mediaKey || (canBeStored && storedUri === undefined)) return null;
-	return {
-		uri: api.buildUrl(`/media/${mediaKey}`, { width: PHOTO_WIDTHS[size] }),
-		headers: visibility === "public" ? undefined : api.authHeaders,
-	};
+	return useMemo(() => {
+		if (uri || storedUri) return { uri: uri ?? storedUri };
+		if (!mediaKey || (canBeStored && storedUri === undefined)) return null;
+		return {
+			uri: api.buildUrl(`/media/${mediaKey}`, { width: PHOTO_WIDTHS[size] }),
+			headers: visibility === "public" ? undefined : api.authHeaders,
+		};
+	}, [api, uri, storedUri, mediaKey, size, visibility, canBeStored]);
 };
 
 /**

@@ -1,8 +1,8 @@
 /* The closest desktop fonts to the phones' system fonts. Icons set their own family. */
-body [dir],
-body input,
-body textarea {
-	font-family: -apple-system, Inter, Roboto, system-ui, sans-serif;
+[dir]:not([style*="Ionicons"]),
+input,
+textarea {
+	font-family: -apple-system, Inter, Roboto, system-ui, sans-serif !important;
 }
 
 /* A field's box already shows focus. */

@@ -1,16 +1,30 @@
+import { ActionSheetIOS, Platform } from "react-native";
+
 import { buildTestLogin, SEEDED_MAILBOXES } from "../testLogins";
 import { showDialog } from "./dialog";
 
-const loginChoices = SEEDED_MAILBOXES.map(buildTestLogin).map(email => ({
-	label: email,
-	value: email,
-}));
+const title = "Choose a test login";
+const logins = SEEDED_MAILBOXES.map(buildTestLogin);
+
+// iOS cannot present the root's Modal while the sign-in screen, itself a modal, is open.
+const chooseInActionSheet = () =>
+	new Promise(resolve => {
+		ActionSheetIOS.showActionSheetWithOptions(
+			{ title, options: [...logins, "Cancel"], cancelButtonIndex: logins.length },
+			index => resolve(logins[index] ?? null),
+		);
+	});
+
+const chooseInDialog = () =>
+	showDialog({
+		title,
+		choices: [
+			...logins.map(email => ({ label: email, value: email })),
+			{ label: "Cancel", value: null, color: "textVariant" },
+		],
+	});
 
 export const fakeGoogleSignIn = {
 	isAvailable: true,
-	requestIdToken: () =>
-		showDialog({
-			title: "Choose a test login",
-			choices: [...loginChoices, { label: "Cancel", value: null, color: "textVariant" }],
-		}),
+	requestIdToken: Platform.OS === "ios" ? chooseInActionSheet : chooseInDialog,
 };

@@ -11,7 +11,8 @@ import { useValueTab } from "./vehicleTabs/useValueTab";
 import { Button } from "../../components/Button";
 import { UnsentChangesNotice } from "../../components/garage/SyncStatus";
 import { VehicleActions } from "../../components/garage/VehicleActions";
-import { VehicleHeader, VehicleTabBar } from "../../components/garage/VehicleHeader";
+import { VehicleHeader } from "../../components/garage/VehicleHeader";
+import { VehicleTabBar } from "../../components/garage/VehicleTabBar";
 import { Row } from "../../components/Layout";
 import { useGalleryHeight } from "../../components/media/Gallery";
 import { PhotoScreen } from "../../components/PhotoScreen";
@@ -55,6 +56,7 @@ const VehicleDetail = ({ vehicle, tabName }) => {
 
 	const footer = (
 		<>
+			<UnsentChangesNotice onlyIfFailed />
 			<UploadProgress />
 			<Row>
 				{activeTab.action ? <Button icon="add" grow={3} {...activeTab.action} /> : null}
@@ -88,12 +90,7 @@ const VehicleDetail = ({ vehicle, tabName }) => {
 							onSelect={tab => navigation.setParams({ tab })}
 						/>
 					}
-					header={
-						<>
-							<UnsentChangesNotice onlyIfFailed />
-							{activeTab.header}
-						</>
-					}
+					header={activeTab.header}
 					{...activeTab.listProps}
 					{...scrollProps}
 				/>

@@ -78,8 +78,18 @@ const PublishButtons = ({ form, onSubmit }) => {
 	};
 	return (
 		<Row>
-			<SubmitButton control={form.control} label={t("listing.publish")} grow={3} onPress={() => submitAs(false)} />
-			<Button label={t("listing.saveDraft")} variant="secondary" grow={1} onPress={() => submitAs(true)} />
+			<SubmitButton
+				control={form.control}
+				label={t("listing.publish")}
+				grow={3}
+				onPress={() => submitAs(false)}
+			/>
+			<Button
+				label={t("listing.saveDraft")}
+				variant="secondary"
+				grow={1}
+				onPress={() => submitAs(true)}
+			/>
 		</Row>
 	);
 };

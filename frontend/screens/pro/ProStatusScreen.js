@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import workshopArtwork from "../../assets/workshop.jpg";
 import { Button } from "../../components/Button";
-import { CardGroup } from "../../components/Card";
+import { Card, CardGroup } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
 import { Column } from "../../components/Layout";
 import { ListRow } from "../../components/ListRow";
@@ -50,7 +50,7 @@ const ProBenefits = () => {
 const ApplicationStatus = ({ profile }) => {
 	const { t } = useTranslation();
 	return (
-		<Column>
+		<Card>
 			<EmptyState
 				{...STATUS_STYLES[profile.status]}
 				title={t(`proStatus.${profile.status}`)}
@@ -59,7 +59,7 @@ const ApplicationStatus = ({ profile }) => {
 			{profile.rejectReason ? (
 				<Notice tone="error" title={t("fields.reason")} message={profile.rejectReason} />
 			) : null}
-		</Column>
+		</Card>
 	);
 };
 

@@ -22,12 +22,11 @@ export const createGarageSync = ({ cache, cacheStorage, mediaFiles }) => {
 			resources.map(resource => cache.savePage(getCollection(resource, scope), page)),
 		);
 
-	const syncVehicleRecords = async (vehicle, syncedRevision) => {
+	const syncVehicleRecords = async (vehicle, syncedRevision, storedPaths) => {
 		for (const resource of VEHICLE_RESOURCES) {
 			const collection = getCollection(resource, { vehicleId: vehicle.id });
 			const isCurrent =
-				vehicle.revision === syncedRevision &&
-				(await cacheStorage.hasValue(collection.path));
+				vehicle.revision === syncedRevision && storedPaths.has(collection.path);
 			if (!isCurrent) await cache.refreshPage(collection).catch(ignoreNotFound);
 		}
 	};
@@ -40,6 +39,8 @@ export const createGarageSync = ({ cache, cacheStorage, mediaFiles }) => {
 		);
 		const vehicles = cache.getLoadedPage(getCollection("vehicles")).items;
 		const revisions = (await cacheStorage.readValue(REVISIONS_NAME)) ?? {};
+		// A page that was evicted is downloaded again, even if its revision is current.
+		const storedPaths = new Set(await cacheStorage.listNames());
 		try {
 			for (const vehicleId of Object.keys(revisions).filter(
 				id => !vehicles.some(vehicle => vehicle.id === id),
@@ -48,7 +49,7 @@ export const createGarageSync = ({ cache, cacheStorage, mediaFiles }) => {
 				delete revisions[vehicleId];
 			}
 			for (const vehicle of vehicles) {
-				await syncVehicleRecords(vehicle, revisions[vehicle.id]);
+				await syncVehicleRecords(vehicle, revisions[vehicle.id], storedPaths);
 				revisions[vehicle.id] = vehicle.revision;
 			}
 		} finally {

@@ -3,8 +3,19 @@ import { Mutex, range } from "es-toolkit";
 
 import { getCachePrefix, listKeys, removeKeys, removePrefix } from "./keys";
 
-// Android cannot read a row above about 2 MB, and a character takes up to 4 bytes.
-const CHUNK_PATTERN = /[^]{1,400000}/gu;
+// Android cannot read a row above about 2 MB, and a UTF-16 unit takes up to 3 bytes.
+const CHUNK_LENGTH = 500_000;
+
+/** Splits `value` into chunks of JSON. Surrogates are escaped, so no boundary divides a pair. */
+const serializeChunks = value => {
+	const text = JSON.stringify(value).replace(
+		/[\ud800-\udfff]/g,
+		unit => `\\u${unit.charCodeAt(0).toString(16)}`,
+	);
+	return range(0, text.length, CHUNK_LENGTH).map(offset =>
+		text.slice(offset, offset + CHUNK_LENGTH),
+	);
+};
 
 const parseJson = text => {
 	try {
@@ -19,7 +30,8 @@ export const createCacheStorage = userId => {
 	const mutex = new Mutex();
 	let isCleared = false;
 
-	const getChunkPrefix = name => `${getCachePrefix(userId)}${name}#`;
+	const userPrefix = getCachePrefix(userId);
+	const getChunkPrefix = name => `${userPrefix}${name}#`;
 
 	const runExclusively = async action => {
 		await mutex.acquire();
@@ -37,9 +49,7 @@ export const createCacheStorage = userId => {
 	const writeValue = async (name, value) => {
 		if (isCleared) return;
 		const prefix = getChunkPrefix(name);
-		const entries = JSON.stringify(value)
-			.match(CHUNK_PATTERN)
-			.map((chunk, index) => [prefix + index, chunk]);
+		const entries = serializeChunks(value).map((chunk, index) => [prefix + index, chunk]);
 		try {
 			await AsyncStorage.multiSet(entries);
 			await removeKeys(
@@ -54,7 +64,10 @@ export const createCacheStorage = userId => {
 	};
 
 	return {
-		hasValue: async name => (await listKeys(getChunkPrefix(name))).length > 0,
+		listNames: async () =>
+			(await listKeys(userPrefix)).map(key =>
+				key.slice(userPrefix.length, key.lastIndexOf("#")),
+			),
 		readValue: name => runExclusively(() => readValue(name)),
 		writeValue: (name, value) => runExclusively(() => writeValue(name, value)),
 		/** Deletes the cache, and ignores later writes from requests that are still running. */

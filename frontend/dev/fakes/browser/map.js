@@ -122,14 +122,7 @@ const BrowserMapCanvas = ({
 					strokeOpacity={0.45}
 				/>
 				<path
-					d={drawPath(
-						geoGraticule()
-							.step([0.5, 0.5])
-							.extent([
-								[region.longitude - 15, region.latitude - 15],
-								[region.longitude + 15, region.latitude + 15],
-							])(),
-					)}
+					d={drawPath(geoGraticule().step([2, 2])())}
 					fill="none"
 					stroke={colors.outline}
 				/>
