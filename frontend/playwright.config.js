@@ -8,10 +8,18 @@ const STARTUP_TIMEOUT_MS = 300_000;
 
 const chromiumPath =
 	process.env.CHROMIUM_PATH ??
-	["chromium", "chromium-browser", "google-chrome"].map(command => which.sync(command, { nothrow: true })).find(Boolean);
-if (!chromiumPath) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
+	["chromium", "chromium-browser", "google-chrome"]
+		.map(command => which.sync(command, { nothrow: true }))
+		.find(Boolean);
+if (!chromiumPath)
+	throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
 
-const defineScreenshotProject = (name, use) => ({ name: `screenshots-${name}`, testDir: "e2e/screenshots", timeout: 180_000, use });
+const defineScreenshotProject = (name, use) => ({
+	name: `screenshots-${name}`,
+	testDir: "e2e/screenshots",
+	timeout: 180_000,
+	use,
+});
 
 module.exports = defineConfig({
 	fullyParallel: true,
@@ -35,7 +43,10 @@ module.exports = defineConfig({
 		{ name: "acceptance", testDir: "e2e", testIgnore: "screenshots/**" },
 		defineScreenshotProject("light", {}),
 		defineScreenshotProject("dark", { colorScheme: "dark" }),
-		defineScreenshotProject("german", { locale: "de-DE", viewport: { width: 360, height: 640 } }),
+		defineScreenshotProject("german", {
+			locale: "de-DE",
+			viewport: { width: 360, height: 640 },
+		}),
 	],
 	webServer: [
 		{
@@ -47,7 +58,8 @@ module.exports = defineConfig({
 			timeout: STARTUP_TIMEOUT_MS,
 		},
 		{
-			command: `expo export dev/browser --platform web --no-minify && expo serve dev/browser --port ${APP_PORT}`,
+			command: `expo export --platform web --no-minify && expo serve --port ${APP_PORT}`,
+			cwd: "dev/browser",
 			env: { EXPO_PUBLIC_DEV_API_PORT: String(API_PORT), EXPO_OFFLINE: "1" },
 			port: APP_PORT,
 			timeout: STARTUP_TIMEOUT_MS,

@@ -1,5 +1,5 @@
-import { UTRECHT_POSITION } from "../support/fixtures";
 import { test } from "./fixtures";
+import { UTRECHT_POSITION } from "../support/fixtures";
 
 test("search, map and profile", async ({ openCamera, api, t }) => {
 	const phone = await openCamera(await api.createOwner("Alex Hartley"), UTRECHT_POSITION);
@@ -12,8 +12,9 @@ test("search, map and profile", async ({ openCamera, api, t }) => {
 	await phone.tap(t("filters.apply"));
 	await phone.capture("discover");
 	await phone.tap(t("discover.map"));
-	await phone.tap("Boxer Werk");
+	await phone.tap("Lakwerk Classics");
 	await phone.capture("discover-map");
+	await phone.tap(t("discover.list"));
 	await phone.tapCard("Boxer Werk");
 	await phone.tap(t("saved.add"));
 	await phone.capture("profile");
@@ -79,6 +80,9 @@ test("application", async ({ openCamera, api, t }) => {
 	const phone = await openStatus(applicant);
 	await phone.capture("pro-pending");
 	const moderator = await api.signIn("moderator");
-	await moderator.send("POST", `/moderation/verifications/${applicant.profile.id}`, { decision: "reject", reason: "The extract is older than a year." });
+	await moderator.send("POST", `/moderation/verifications/${applicant.profile.id}`, {
+		decision: "reject",
+		reason: "The extract is older than a year.",
+	});
 	await phone.capture("pro-rejected");
 });

@@ -10,11 +10,14 @@ export const test = base.extend({
 	/** openPhone with a phone's safe areas, and functions that save screenshots of it. */
 	openCamera: ({ openPhone, viewport }, provide, { project }) =>
 		provide(async (account, { prepare, ...options } = {}) => {
-			const insets = viewport.height > 700 ? { top: 47, bottom: 24 } : { top: 24, bottom: 0 };
+			const insets =
+				viewport.height > 700 ? { top: 47, bottom: 24 } : { top: 24, bottom: 0 };
 			const phone = await openPhone(account, {
 				deviceScaleFactor: 2,
 				prepare: async page => {
-					await (await page.context().newCDPSession(page)).send("Emulation.setSafeAreaInsetsOverride", { insets });
+					await (
+						await page.context().newCDPSession(page)
+					).send("Emulation.setSafeAreaInsetsOverride", { insets });
 					await prepare?.(page);
 				},
 				...options,
@@ -22,7 +25,9 @@ export const test = base.extend({
 
 			const capture = async name => {
 				await phone.page.waitForTimeout(SETTLE_DELAY_MS);
-				await phone.page.screenshot({ path: `${project.name.replace("-", "/")}/${name}.png` });
+				await phone.page.screenshot({
+					path: `${project.name.replace("-", "/")}/${name}.png`,
+				});
 			};
 
 			const captureBelow = async (name, distance = 600) => {

@@ -1,9 +1,10 @@
 import { Buffer } from "node:buffer";
 
-import { PDF_PATH } from "../support/api";
 import { test } from "./fixtures";
+import { PDF_PATH } from "../support/api";
 
-const HISTORY_CSV = "Date;Mileage;Work;Cost\n05/03/2019;84.100;Ignition timing;120,50\n11/10/2019;85.900;New battery;189,00\nspring;86.000;Polish;40\n";
+const HISTORY_CSV =
+	"Date;Mileage;Work;Cost\n05/03/2019;84.100;Ignition timing;120,50\n11/10/2019;85.900;New battery;189,00\nspring;86.000;Polish;40\n";
 
 const openPorsche = async ({ openCamera, api }) => {
 	const phone = await openCamera(await api.signIn("owner"));
@@ -57,7 +58,11 @@ test("entry form offline", async ({ openCamera, api, t }) => {
 	const phone = await openPorsche({ openCamera, api });
 	await phone.findText("Engine rebuild").waitFor();
 	await phone.tap(t("entries.add"));
-	await phone.fillFields({ [t("fields.title")]: "Valve adjustment", [t("fields.mileage")]: "100450", [t("fields.cost")]: "12,3,4" });
+	await phone.fillFields({
+		[t("fields.title")]: "Valve adjustment",
+		[t("fields.mileage")]: "100450",
+		[t("fields.cost")]: "12,3,4",
+	});
 	await phone.tap(t("files.addFile"));
 	await phone.capture("form-entry-sources");
 	await phone.setOffline(true);
@@ -75,11 +80,16 @@ test("entry form offline", async ({ openCamera, api, t }) => {
 
 test("vehicle menu", async ({ openCamera, api, t }) => {
 	const phone = await openPorsche({ openCamera, api });
-	const openMenu = () => phone.tap(t("common.optionsFor", { title: "1973 Porsche 911 T" }));
+	const openMenu = () =>
+		phone.tap(t("common.optionsFor", { title: "1973 Porsche 911 T" }));
 	await phone.tap(t("report.title"));
 	await phone.capture("form-report");
 	await phone.tap(t("common.cancel"));
-	for (const [name, labelKey] of Object.entries({ vehicle: "vehicle.edit", mileage: "vehicle.updateMileage", transfer: "transfer.title" })) {
+	for (const [name, labelKey] of Object.entries({
+		vehicle: "vehicle.edit",
+		mileage: "vehicle.updateMileage",
+		transfer: "transfer.title",
+	})) {
 		await openMenu();
 		await phone.tap(t(labelKey));
 		await phone.capture(`form-${name}`);
@@ -89,7 +99,11 @@ test("vehicle menu", async ({ openCamera, api, t }) => {
 	await phone.capture("vehicle-menu");
 	await phone.tap(t("import.title"));
 	await phone.capture("import");
-	await phone.pickFile(t("fileSource.document"), { name: "History.csv", mimeType: "text/csv", buffer: Buffer.from(HISTORY_CSV) });
+	await phone.pickFile(t("fileSource.document"), {
+		name: "History.csv",
+		mimeType: "text/csv",
+		buffer: Buffer.from(HISTORY_CSV),
+	});
 	await phone.capture("import-questions");
 	await phone.captureBelow("import-columns");
 });

@@ -1,16 +1,24 @@
-import { PHOTO_PATH } from "../support/api";
 import { test } from "./fixtures";
+import { PHOTO_PATH } from "../support/api";
 
 const LIST_TABS = ["garage", "discover", "market", "saved"];
 
 const API_FAILURES = {
 	loading: () => {},
-	error: route => route.fulfill({ status: 503, json: { code: "unavailable" }, headers: { "Access-Control-Allow-Origin": "*" } }),
+	error: route =>
+		route.fulfill({
+			status: 503,
+			json: { code: "unavailable" },
+			headers: { "Access-Control-Allow-Origin": "*" },
+		}),
 };
 
 for (const [state, handleRoute] of Object.entries(API_FAILURES)) {
 	test(`${state} states`, async ({ openCamera, api, apiUrl, t }) => {
-		const phone = await openCamera(await api.createOwner(), { prepare: page => page.route(`${apiUrl}/{vehicles,pros,listings,me/favorites}?*`, handleRoute) });
+		const phone = await openCamera(await api.createOwner(), {
+			prepare: page =>
+				page.route(`${apiUrl}/{vehicles,pros,listings,me/favorites}*`, handleRoute),
+		});
 		for (const tab of LIST_TABS) {
 			await phone.openTab(t(`${tab}.title`));
 			if (state === "error") await phone.findButton(t("common.retry")).waitFor();
@@ -30,17 +38,33 @@ test("empty states", async ({ openCamera, api, t }) => {
 	await phone.tap(t("messages.title"));
 	await phone.capture("state-empty-messages");
 	await phone.tap(t("common.back"));
-	await phone.setOffline(true);
 	await phone.openTab(t("discover.title"));
+	await phone.findText("Köln").waitFor();
+	await phone.setOffline(true);
 	await phone.capture("offline-discover");
 });
 
 test("extreme content", async ({ openCamera, api, t }) => {
 	const owner = await api.createOwner();
-	await owner.createVehicle({ photoKeys: [await owner.uploadFile(process.env.SCREENSHOT_PHOTO ?? PHOTO_PATH)] });
-	const vehicle = await owner.createVehicle({ year: 1937, make: "Talbot-Lago", model: "T150 C Super Sport Teardrop Coupé by Figoni et Falaschi, Paris", mileage: 1_999_999 });
-	for (const [date, amount] of [["1999-05-01", "9850000"], ["2024-06-01", "8250000.50"]]) {
-		await owner.send("POST", `/vehicles/${vehicle.id}/valuations`, { date, amount, currency: "CHF", source: "sale" });
+	await owner.createVehicle({
+		photoKeys: [await owner.uploadFile(process.env.SCREENSHOT_PHOTO ?? PHOTO_PATH)],
+	});
+	const vehicle = await owner.createVehicle({
+		year: 1937,
+		make: "Talbot-Lago",
+		model: "T150 C Super Sport Teardrop Coupé by Figoni et Falaschi, Paris",
+		mileage: 1_999_999,
+	});
+	for (const [date, amount] of [
+		["1999-05-01", "9850000"],
+		["2024-06-01", "8250000.50"],
+	]) {
+		await owner.send("POST", `/vehicles/${vehicle.id}/valuations`, {
+			date,
+			amount,
+			currency: "CHF",
+			source: "sale",
+		});
 	}
 	const phone = await openCamera(owner);
 	await phone.findText("Talbot").waitFor();

@@ -5,7 +5,15 @@ import { createPhone } from "./phone";
 
 const buildStorageState = (origin, { token, user }) => ({
 	cookies: [],
-	origins: [{ origin, localStorage: [{ name: "sessionToken", value: token }, { name: "v1/device", value: JSON.stringify({ user }) }] }],
+	origins: [
+		{
+			origin,
+			localStorage: [
+				{ name: "sessionToken", value: token },
+				{ name: "v1/device", value: JSON.stringify({ user }) },
+			],
+		},
+	],
 });
 
 export const test = base.extend({
@@ -18,7 +26,10 @@ export const test = base.extend({
 		const contexts = [];
 		const pageErrors = [];
 		await provide(async (account, { prepare, ...contextOptions } = {}) => {
-			const context = await browser.newContext({ storageState: account ? buildStorageState(baseURL, account) : undefined, ...contextOptions });
+			const context = await browser.newContext({
+				storageState: account ? buildStorageState(baseURL, account) : undefined,
+				...contextOptions,
+			});
 			contexts.push(context);
 			const page = await context.newPage();
 			page.on("pageerror", error => pageErrors.push(error));
@@ -31,4 +42,7 @@ export const test = base.extend({
 	},
 });
 
-export const UTRECHT_POSITION = { permissions: ["geolocation"], geolocation: { latitude: 52.09, longitude: 5.12 } };
+export const UTRECHT_POSITION = {
+	permissions: ["geolocation"],
+	geolocation: { latitude: 52.09, longitude: 5.12 },
+};

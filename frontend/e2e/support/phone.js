@@ -2,7 +2,8 @@
 export const createPhone = page => {
 	const findButton = name => page.getByRole("button", { name, exact: true }).last();
 	const findText = text => page.getByText(text).filter({ visible: true }).first();
-	const findField = label => page.getByRole("textbox", { name: label, exact: true }).last();
+	const findField = label =>
+		page.getByRole("textbox", { name: label, exact: true }).last();
 	const tap = name => findButton(name).click();
 
 	return {
@@ -13,12 +14,19 @@ export const createPhone = page => {
 		tap,
 		tapCard: text => page.getByRole("button").filter({ hasText: text }).first().click(),
 		openTab: name => page.getByRole("tab", { name, exact: true }).click(),
-		confirmAlert: name => page.getByRole("alertdialog").getByRole("button", { name }).click(),
-		chooseOption: name => page.getByRole("radio", { name, exact: true }).or(page.getByRole("checkbox", { name, exact: true })).last().click(),
+		confirmAlert: name =>
+			page.getByRole("alertdialog").getByRole("button", { name }).click(),
+		chooseOption: name =>
+			page
+				.getByRole("radio", { name, exact: true })
+				.or(page.getByRole("checkbox", { name, exact: true }))
+				.last()
+				.click(),
 		setOffline: isOffline => page.context().setOffline(isOffline),
 
 		fillFields: async textsByLabel => {
-			for (const [label, text] of Object.entries(textsByLabel)) await findField(label).fill(text);
+			for (const [label, text] of Object.entries(textsByLabel))
+				await findField(label).fill(text);
 		},
 
 		pickFile: async (sourceLabel, file) => {
