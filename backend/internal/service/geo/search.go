@@ -21,6 +21,9 @@ const (
 	exactMatchWeight  = 200
 	primaryNameWeight = 5
 	countryWeight     = 30
+
+	// namedAreaBonus exceeds every weighted population.
+	namedAreaBonus = 1 << 50
 )
 
 var saintTokens = []string{"saint", "sainte", "sint", "sankt", "ste"}
@@ -36,21 +39,21 @@ func BuildSearchKey(name string) string {
 	return strings.Join(tokens, "")
 }
 
-// SearchCities returns the cities whose name in any language starts with name, best
-// match first. Cities in preferredCountry rank higher.
-func SearchCities(name, preferredCountry string) ([]api.City, error) {
+// SearchCities returns the cities whose name in any language starts with the name in text,
+// best match first. Cities in preferredCountry rank higher.
+func SearchCities(text, preferredCountry string) ([]api.City, error) {
 	index, err := loadIndex()
 	if err != nil {
 		return nil, err
 	}
-	queryKey := BuildSearchKey(name)
+	query := index.parseQuery(text)
 	scores := map[api.City]int{}
-	for _, key := range index.findKeys(queryKey, len(queryKey) >= minPrefixLength) {
+	for _, key := range index.findKeys(query.nameKey, len(query.nameKey) >= minPrefixLength) {
 		match, err := index.parseCity(key)
 		if err != nil {
 			return nil, fmt.Errorf("parse city at offset %d: %w", key.start, err)
 		}
-		scores[match.City] = max(scores[match.City], scoreMatch(match, index.getKey(key), queryKey, preferredCountry))
+		scores[match.City] = max(scores[match.City], scoreMatch(match, index.getKey(key), query, preferredCountry))
 	}
 	cities := slices.SortedFunc(maps.Keys(scores), func(a, b api.City) int {
 		return cmp.Or(cmp.Compare(scores[b], scores[a]), cmp.Compare(a.Lat, b.Lat))
@@ -58,9 +61,9 @@ func SearchCities(name, preferredCountry string) ([]api.City, error) {
 	return append([]api.City{}, lo.Slice(cities, 0, maxResultCount)...), nil
 }
 
-func scoreMatch(match city, matchedKey, queryKey, preferredCountry string) int {
+func scoreMatch(match city, matchedKey string, query cityQuery, preferredCountry string) int {
 	score := match.population + 1
-	if matchedKey == queryKey {
+	if matchedKey == query.nameKey {
 		score *= exactMatchWeight
 		if matchedKey == BuildSearchKey(match.Name) {
 			score *= primaryNameWeight
@@ -68,6 +71,9 @@ func scoreMatch(match city, matchedKey, queryKey, preferredCountry string) int {
 	}
 	if match.Country == preferredCountry {
 		score *= countryWeight
+	}
+	if query.matchesArea(match.City) {
+		score += namedAreaBonus
 	}
 	return score
 }

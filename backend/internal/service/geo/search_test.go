@@ -40,6 +40,39 @@ func TestSearchCities_PrefersCountry(t *testing.T) {
 	}
 }
 
+func TestSearchCities_KeepsParenthesesOfName(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "Frankfurt (Oder)", lo.Must(geo.SearchCities("Frankfurt (Oder)", ""))[0].Name)
+}
+
+func TestSearchCities_IgnoresPostalCode(t *testing.T) {
+	t.Parallel()
+	for query, expectedName := range map[string]string{
+		"70173 Stuttgart":   "Stuttgart",
+		"D-70173 Stuttgart": "Stuttgart",
+		"3511 AB Utrecht":   "Utrecht",
+		"3511AB, Utrecht":   "Utrecht",
+		"72000 LE MANS":     "Le Mans",
+		"7100 La Louvière":  "La Louvière",
+		"Oxford OX1 2JD":    "Oxford",
+	} {
+		assert.Equal(t, expectedName, lo.FirstOrEmpty(lo.Must(geo.SearchCities(query, ""))).Name, query)
+	}
+}
+
+func TestSearchCities_RanksNamedAreaAbovePreferredCountry(t *testing.T) {
+	t.Parallel()
+	for query, expectedCountry := range map[string]string{
+		"Bergen, Netherlands": "NL",
+		"Bergen, Pays-Bas":    "NL",
+		"Bergen (NL)":         "NL",
+		"Bergen, Deutsch":     "DE",
+		"Paris, Texas":        "US",
+	} {
+		assert.Equal(t, expectedCountry, lo.FirstOrEmpty(lo.Must(geo.SearchCities(query, "NO"))).Country, query)
+	}
+}
+
 func TestSearchCities_FindsNothingWithoutLetters(t *testing.T) {
 	t.Parallel()
 	assert.Empty(t, lo.Must(geo.SearchCities("?!", "")))
