@@ -744,6 +744,10 @@ paths:
         - name: dryRun
           in: query
           schema: {type: boolean}
+        - name: sheet
+          in: query
+          description: The name of the workbook sheet to read. The default is the active sheet.
+          schema: {type: string, maxLength: 120}
         - name: columns
           in: query
           description: The field of each column. Detected from the header when omitted.
@@ -902,6 +906,7 @@ paths:
         - name: city
           in: query
           required: true
+          description: A postal code is ignored. A country or region after a comma ranks its cities first.
           schema: {$ref: "#/components/schemas/Name"}
         - name: country
           in: query
@@ -2672,11 +2677,24 @@ components:
           type: string
         value:
           type: string
+    ImportWorkbook:
+      type: object
+      description: Present for a workbook with several visible sheets. `sheet` is the one that was read.
+      required: [sheet, sheetNames]
+      properties:
+        sheet:
+          type: string
+        sheetNames:
+          type: array
+          items:
+            type: string
     EntryImport:
       type: object
       description: The result of an import. `errors` and `entries` hold the first 50 of each.
       required: [columns, questions, errors, errorCount, entries, newCount, duplicateCount]
       properties:
+        workbook:
+          $ref: "#/components/schemas/ImportWorkbook"
         columns:
           type: array
           items:
@@ -2887,7 +2905,8 @@ components:
           $ref: "#/components/schemas/NextCursor"
     ProProfile:
       type: object
-      required: [id, businessName, city, country, location, specializations, ratingAvg, ratingCount, about, lang, brands, services, address, ratingDistribution, isOwn, isSaved]
+      description: A guest gets no `phone`, `email` or `website`, only `hasContactDetails`.
+      required: [id, businessName, city, country, location, specializations, ratingAvg, ratingCount, about, lang, brands, services, address, hasContactDetails, ratingDistribution, isOwn, isSaved]
       properties:
         id:
           $ref: "#/components/schemas/Id"
@@ -2924,6 +2943,8 @@ components:
           type: string
         website:
           type: string
+        hasContactDetails:
+          type: boolean
         ratingDistribution:
           type: array
           description: The number of reviews with 1 to 5 stars.

@@ -120,6 +120,7 @@ export const buildPro = fields => ({
 	ratingAvg: 4.5,
 	ratingCount: 2,
 	ratingDistribution: [0, 0, 0, 1, 1],
+	hasContactDetails: true,
 	phone: "+31 (0)30 123 4567",
 	isOwn: false,
 	isSaved: false,

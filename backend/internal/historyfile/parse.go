@@ -47,16 +47,22 @@ func Parse(content io.Reader, options Options) (api.EntryImport, error) {
 	if err != nil {
 		return api.EntryImport{}, fmt.Errorf("read history file: %w", err)
 	}
-	table, err := readSheet(contentBytes)
+	table, err := readSheet(contentBytes, lo.FromPtr(options.Sheet))
 	if err != nil {
 		return api.EntryImport{}, err
 	}
 
 	p := parser{options: options, dates: dateParser{latestDate: options.LatestDate, uses1904Epoch: table.uses1904Epoch}}
-	p.result = api.EntryImport{Questions: []api.ImportQuestion{}, Errors: []api.ImportRowError{}, Entries: []api.ServiceEntryCreate{}}
+	p.result = api.EntryImport{
+		Workbook: table.workbook, Columns: []api.ImportColumn{}, Questions: []api.ImportQuestion{},
+		Errors: []api.ImportRowError{}, Entries: []api.ServiceEntryCreate{},
+	}
 	headerIndex := table.findHeaderIndex()
 	p.rows = lo.Drop(table.rows, headerIndex+1)
 	switch {
+	case len(p.rows) == 0 && table.workbook != nil:
+		// The caller can choose another sheet.
+		return p.result, nil
 	case len(p.rows) == 0:
 		return api.EntryImport{}, apperror.New(apperror.Invalid, "import_empty", "the file has no data rows")
 	case len(p.rows) > maxRowCount:

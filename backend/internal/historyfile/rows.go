@@ -16,6 +16,7 @@ import (
 	"golang.org/x/text/transform"
 	"golang.org/x/text/unicode/norm"
 
+	"coachline.app/backend/api"
 	"coachline.app/backend/internal/apperror"
 )
 
@@ -33,17 +34,19 @@ type row struct {
 	cells []string
 }
 
-// sheet holds the rows of a CSV file or of a workbook's active sheet.
+// sheet holds the rows of a CSV file or of one sheet of a workbook.
 type sheet struct {
 	rows          []row
 	uses1904Epoch bool
+	// workbook is nil unless the file has other sheets.
+	workbook *api.ImportWorkbook
 }
 
-func readSheet(content []byte) (sheet, error) {
+func readSheet(content []byte, sheetName string) (sheet, error) {
 	detected := mimetype.Detect(content)
 	switch {
 	case detected.Extension() == ".xlsx" || detected.Extension() == ".zip":
-		return readWorkbook(content)
+		return readWorkbook(content, sheetName)
 	case strings.HasPrefix(detected.String(), "text/"):
 		return readDelimitedText(content)
 	}

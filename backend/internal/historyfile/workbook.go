@@ -2,6 +2,7 @@ package historyfile
 
 import (
 	"bytes"
+	"cmp"
 	"errors"
 	"fmt"
 	"strconv"
@@ -9,27 +10,43 @@ import (
 
 	"github.com/samber/lo"
 	"github.com/xuri/excelize/v2"
+
+	"coachline.app/backend/api"
 )
 
-// maxWorkbookBytes bounds both the unzipped XML and the text that shared strings expand to.
-const maxWorkbookBytes = 32 << 20
+const (
+	// maxWorkbookBytes bounds both the unzipped XML and the text that shared strings expand to.
+	maxWorkbookBytes = 32 << 20
+	maxSheetCount    = 500
+)
 
-func readWorkbook(content []byte) (sheet, error) {
+// readWorkbook reads the sheet sheetName, or the active sheet if sheetName is empty.
+func readWorkbook(content []byte, sheetName string) (sheet, error) {
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxWorkbookBytes})
 	if err != nil {
 		return sheet{}, newUnreadableError(err)
 	}
 	defer workbook.Close()
-	result, err := readActiveSheet(workbook)
+	sheetName = cmp.Or(sheetName, workbook.GetSheetName(workbook.GetActiveSheetIndex()))
+	result, err := readWorkbookSheet(workbook, sheetName)
 	if err != nil {
 		return sheet{}, newUnreadableError(err)
+	}
+	visibleNames := lo.Filter(workbook.GetSheetList(), func(name string, _ int) bool {
+		isVisible, err := workbook.GetSheetVisible(name)
+		return err == nil && isVisible
+	})
+	if len(visibleNames) > 1 {
+		result.workbook = &api.ImportWorkbook{Sheet: sheetName, SheetNames: visibleNames}
 	}
 	return result, nil
 }
 
-// readActiveSheet streams the sheet twice, once for stored values and once for displayed ones.
-func readActiveSheet(workbook *excelize.File) (sheet, error) {
-	name := workbook.GetSheetName(workbook.GetActiveSheetIndex())
+// readWorkbookSheet streams the sheet twice, once for stored values and once for displayed ones.
+func readWorkbookSheet(workbook *excelize.File, name string) (sheet, error) {
+	if len(workbook.GetSheetList()) > maxSheetCount {
+		return sheet{}, fmt.Errorf("the workbook exceeds %d sheets", maxSheetCount)
+	}
 	properties, propertiesErr := workbook.GetWorkbookProps()
 	storedRows, storedErr := workbook.Rows(name)
 	displayedRows, displayedErr := workbook.Rows(name)

@@ -50,6 +50,31 @@ func TestParse_NeverReadsPointOfNumericCellAsGrouping(t *testing.T) {
 	assert.Equal(t, []string{"2011-02-01|1609|Oil||121.28 EUR"}, actual)
 }
 
+// buildYearSheets returns an .xlsx file with an empty active sheet and one entry on the sheet "2011".
+func buildYearSheets() string {
+	workbook := excelize.NewFile()
+	defer workbook.Close()
+	lo.Must(workbook.NewSheet("2011"))
+	lo.Must0(workbook.SetSheetRow("2011", "A1", &[]any{"Date", "Title"}))
+	lo.Must0(workbook.SetSheetRow("2011", "A2", &[]any{"2011-02-01", "Oil"}))
+	return lo.Must(workbook.WriteToBuffer()).String()
+}
+
+func TestParse_ListsSheetsWhenActiveSheetIsEmpty(t *testing.T) {
+	t.Parallel()
+	actual, err := parseFile(buildYearSheets(), answers{})
+
+	require.NoError(t, err)
+	assert.Equal(t, &api.ImportWorkbook{Sheet: "Sheet1", SheetNames: []string{"Sheet1", "2011"}}, actual.Workbook)
+}
+
+func TestParse_ReadsNamedSheet(t *testing.T) {
+	t.Parallel()
+	actual := describeEntries(t, buildYearSheets(), answers{Sheet: new("2011")})
+
+	assert.Equal(t, []string{"2011-02-01||Oil||"}, actual)
+}
+
 func TestParse_RejectsSheetWithTooManyCells(t *testing.T) {
 	t.Parallel()
 	workbook := excelize.NewFile()

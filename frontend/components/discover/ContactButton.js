@@ -47,7 +47,7 @@ export const ContactButton = ({ pro }) => {
 			onPress: () => contact.run(openBrowserAsync, website),
 		},
 	];
-	if (!actions.some(Boolean)) return null;
+	if (!pro.hasContactDetails) return null;
 
 	return (
 		<>

@@ -1,10 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { range } from "es-toolkit";
+import { delay, range } from "es-toolkit";
 import { openURL } from "expo-linking";
 
 import { createNetworkError } from "../../dev/fakes/api";
 import { createFakeTranslator } from "../../dev/fakes/translator";
 import { fillFields, press } from "../../test/actions";
+import { advanceTime } from "../../test/device";
 import {
 	buildPortfolioItem,
 	buildPro,
@@ -38,6 +39,21 @@ it("dials an international number without its trunk prefix", async () => {
 	await press(/Phone/);
 
 	expect(openURL).toHaveBeenCalledWith("tel:+31301234567");
+});
+
+it("shows a guest the contact details after sign-in", async () => {
+	const { api } = await renderProfile({
+		user: null,
+		pro: { phone: undefined },
+		stubs: { "POST /auth/google": () => ({ token: "new-token", user: buildUser() }) },
+	});
+	await press("Contact");
+	api.stubRoute("GET /pros/pro-1", () => delay(1000).then(() => buildPro()));
+
+	await press("Continue with Google");
+	await advanceTime(2000);
+
+	expect(await screen.findByText("+31 (0)30 123 4567")).toBeOnTheScreen();
 });
 
 it("fills the heart while the request runs", async () => {

@@ -2,12 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/Button";
-import { CardGroup } from "../../components/Card";
+import { Card, CardGroup } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
+import { PickerInput } from "../../components/form/PickerField";
 import { ImportPreview } from "../../components/garage/ImportPreview";
 import { ListRow } from "../../components/ListRow";
 import { QueryPlaceholder } from "../../components/QueryList";
 import { Screen, ScrollContent } from "../../components/Screen";
+import { Section } from "../../components/Section";
+import { Caption } from "../../components/Text";
 import { useShowToast } from "../../context/ToastContext";
 import { useAction } from "../../hooks/useAction";
 import { useEntryImport } from "../../hooks/useEntryImport";
@@ -73,7 +76,23 @@ export const HistoryImportScreen = ({ navigation, route }) => {
 					/>
 				)}
 				{file && !preview ? <QueryPlaceholder query={previewQuery} /> : null}
-				{preview ? (
+				{preview?.workbook ? (
+					<Section title={t("import.sheet")}>
+						<Card>
+							<PickerInput
+								label={t("import.sheet")}
+								options={preview.workbook.sheetNames.map(value => ({
+									value,
+									label: value,
+								}))}
+								value={answers.sheet ?? preview.workbook.sheet}
+								onChange={sheet => setAnswers({ sheet })}
+							/>
+							<Caption>{t("import.sheetHint")}</Caption>
+						</Card>
+					</Section>
+				) : null}
+				{preview?.columns.length > 0 ? (
 					<ImportPreview
 						preview={preview}
 						mileageUnit={vehicle.mileageUnit}

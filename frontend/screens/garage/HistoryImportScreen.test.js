@@ -66,6 +66,17 @@ it("sends a changed column mapping", async () => {
 	expect(getLastRequest(IMPORT_ROUTE).params.columns).toEqual(["date", "title"]);
 });
 
+it("drops the column mapping when another sheet is chosen", async () => {
+	const { getLastRequest } = await pickHistoryFile(() =>
+		buildPreview({ workbook: { sheet: "2011", sheetNames: ["2011", "2012"] } }),
+	);
+	await pickOption("Arbeit", 2);
+
+	await pickOption("Sheet", 1);
+
+	expect(getLastRequest(IMPORT_ROUTE).params).toEqual({ sheet: "2012", dryRun: true });
+});
+
 it("names the line and column of an error", async () => {
 	await pickHistoryFile(() =>
 		buildPreview({

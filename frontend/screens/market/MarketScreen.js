@@ -80,7 +80,7 @@ export const MarketScreen = ({ navigation }) => {
 				renderItem={listing => <ListingCard listing={listing} />}
 				// Cards are tall, so a small window keeps the first screen's photo downloads few.
 				initialNumToRender={4}
-				windowSize={3}
+				windowSize={2}
 				skeleton={<PhotoCardSkeleton />}
 				emptyState={<NoResultsState message={t("market.empty")} onClear={clearFilters} />}
 			/>

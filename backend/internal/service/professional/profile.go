@@ -70,7 +70,7 @@ func RequireVerified(db *gorm.DB, userID uuid.UUID) (model.ProProfile, error) {
 }
 
 func buildProfileResponse(row profileRow, viewerID uuid.UUID) api.ProProfile {
-	return api.ProProfile{
+	profile := api.ProProfile{
 		ID:                 row.ID,
 		BusinessName:       row.BusinessName,
 		CoverKey:           row.CoverKey,
@@ -86,10 +86,12 @@ func buildProfileResponse(row profileRow, viewerID uuid.UUID) api.ProProfile {
 		City:               row.City,
 		Country:            row.Country,
 		Location:           api.Location{Lat: row.Lat, Lng: row.Lng},
-		Phone:              row.Phone,
-		Email:              row.Email,
-		Website:            row.Website,
+		HasContactDetails:  row.Phone != nil || row.Email != nil || row.Website != nil,
 		IsOwn:              row.UserID == viewerID,
 		IsSaved:            row.IsSaved,
 	}
+	if viewerID != uuid.Nil {
+		profile.Phone, profile.Email, profile.Website = row.Phone, row.Email, row.Website
+	}
+	return profile
 }
