@@ -76,6 +76,9 @@ func Parse(content io.Reader, options Options) (api.EntryImport, error) {
 		p.askQuestion(api.ImportQuestionTypeColumns, "")
 		return p.result, nil
 	}
+	if table.isDelimited && headerIndex >= 0 {
+		p.checkRowWidths()
+	}
 	p.parseRows()
 	return p.result, nil
 }
@@ -97,6 +100,17 @@ func (p *parser) hasRequiredFields() bool {
 	hasDate := slices.Contains(p.fields, api.ImportFieldDate) ||
 		lo.Every(p.fields, []api.ImportField{api.ImportFieldDay, api.ImportFieldMonth, api.ImportFieldYear})
 	return hasDate && lo.Some(p.fields, []api.ImportField{api.ImportFieldTitle, api.ImportFieldDescription})
+}
+
+// checkRowWidths reports rows that are wider than the header, unless the extra column is
+// mapped. An unquoted delimiter, as in 39,25, shifts the cells after it.
+func (p *parser) checkRowWidths() {
+	for _, dataRow := range p.rows {
+		lastIndex := len(dataRow.cells) - 1
+		if lastIndex >= p.header.width && p.fields[lastIndex] == api.ImportFieldIgnore {
+			p.addColumnError(dataRow, lastIndex, "extra_cell")
+		}
+	}
 }
 
 func (p *parser) parseRows() {

@@ -149,6 +149,13 @@ func TestParse_NamesLineAndColumnOfError(t *testing.T) {
 	}
 }
 
+func TestParse_ReportsUnquotedDelimiter(t *testing.T) {
+	t.Parallel()
+	result := lo.Must(parseFile("Date,Title,Cost (EUR)\n2020-01-01,Oil,39,25", answers{}))
+
+	assert.Equal(t, []api.ImportRowError{{Line: 2, Column: "4", Code: "extra_cell", Value: "25"}}, result.Errors)
+}
+
 func TestParse_RejectsUnusableFile(t *testing.T) {
 	t.Parallel()
 	for expectedCode, content := range map[string]string{

@@ -32,11 +32,14 @@ var lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 type row struct {
 	line  int
 	cells []string
+	// width also counts the trailing empty cells, which cells omits.
+	width int
 }
 
 // sheet holds the rows of a CSV file or of one sheet of a workbook.
 type sheet struct {
 	rows          []row
+	isDelimited   bool
 	uses1904Epoch bool
 	// workbook is nil unless the file has other sheets.
 	workbook *api.ImportWorkbook
@@ -92,7 +95,7 @@ func parseDelimitedText(text string, delimiter rune) (sheet, error) {
 	reader.FieldsPerRecord = -1
 	reader.TrimLeadingSpace = delimiter != '\t'
 
-	var result sheet
+	result := sheet{isDelimited: true}
 	for !result.isFull() {
 		cells, err := reader.Read()
 		if parseErr, ok := errors.AsType[*csv.ParseError](err); ok {
@@ -114,8 +117,8 @@ func (s *sheet) isFull() bool {
 
 func (s *sheet) addRow(line int, cells []string) {
 	cells = lo.Map(lo.Slice(cells, 0, maxColumnCount), func(cell string, _ int) string { return cleanCell(cell) })
-	if cells = lo.DropRightWhile(cells, lo.IsEmpty); len(cells) > 0 {
-		s.rows = append(s.rows, row{line: line, cells: cells})
+	if filledCells := lo.DropRightWhile(cells, lo.IsEmpty); len(filledCells) > 0 {
+		s.rows = append(s.rows, row{line: line, cells: filledCells, width: len(cells)})
 	}
 }
 
