@@ -20,6 +20,7 @@ import { getDeviceDefaults } from "../../services/deviceLocale";
 
 export const MarketScreen = ({ navigation }) => {
 	const { t } = useTranslation();
+	const [hasScrolled, setHasScrolled] = useState(false);
 	const [kind, setKind] = useState("car");
 	const { filters, clearCount, changeFilters, clearFilters } = useFilters();
 	const { unreadMessageCount } = useAccountCounts();
@@ -78,9 +79,11 @@ export const MarketScreen = ({ navigation }) => {
 					</>
 				}
 				renderItem={listing => <ListingCard listing={listing} />}
-				// Cards are tall, so a small window keeps the first screen's photo downloads few.
+				// Until the user scrolls, render and download only the cards near the viewport.
 				initialNumToRender={4}
-				windowSize={2}
+				maxToRenderPerBatch={hasScrolled ? 4 : 1}
+				windowSize={hasScrolled ? 5 : 2}
+				onScrollBeginDrag={() => setHasScrolled(true)}
 				skeleton={<PhotoCardSkeleton />}
 				emptyState={<NoResultsState message={t("market.empty")} onClear={clearFilters} />}
 			/>
