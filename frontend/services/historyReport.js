@@ -6,7 +6,7 @@ import { listSpecifications } from "../utils/specifications";
 import { formatVehicleTitle, joinDetails } from "../utils/text";
 
 const STYLES = `
-	@page { size: A4; margin: 16mm; }
+	@page { size: A4; margin: 16mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: ${colors.textVariant}; } }
 	* { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 	body { font: 10.5pt/1.45 -apple-system, Inter, Roboto, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
 	h1 { font-size: 28pt; line-height: 1.15; font-weight: 800; letter-spacing: -0.6pt; }

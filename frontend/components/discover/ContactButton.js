@@ -48,11 +48,18 @@ export const ContactButton = ({ pro }) => {
 		},
 	];
 	if (!pro.hasContactDetails) return null;
+	// A guest's copy of the profile has no details. They arrive after sign-in.
+	const areDetailsLoaded = actions.some(Boolean);
 
 	return (
 		<>
-			<Button label={t("pro.contact")} grow={4} onPress={openSheet} />
-			{isOpen ? (
+			<Button
+				label={t("pro.contact")}
+				grow={4}
+				isLoading={isOpen && !areDetailsLoaded}
+				onPress={openSheet}
+			/>
+			{isOpen && areDetailsLoaded ? (
 				<ActionSheet
 					title={pro.businessName}
 					actions={actions}
