@@ -42,7 +42,8 @@ module.exports = [
 			"no-unused-vars": "error",
 			"prefer-const": "error",
 			"import/named": "error",
-			"import/no-cycle": ["error", { ignoreExternal: true }],
+			// The strongly connected components pass parses node_modules despite ignoreExternal.
+			"import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
 			"import/order": [
 				"error",
 				{
