@@ -15,6 +15,7 @@ import { RatingLine } from "./Rating";
 
 const PHOTO_SIZE = 92;
 const MAX_BADGE_CHARACTERS = 20;
+const NO_BREAK_SPACE = "\u00a0";
 
 /** A PRO in a list. It opens the profile, unless `onPress` is given. */
 export const ProCard = ({ pro, onPress }) => {
@@ -38,7 +39,8 @@ export const ProCard = ({ pro, onPress }) => {
 			<MediaImage mediaKey={pro.coverKey} size="thumbnail" style={styles.photo} />
 			<Column gap={2} flex={1}>
 				<Text variant="heading" aria-label={`${pro.businessName}, ${t("pro.verified")}`}>
-					{`${pro.businessName}\u00a0`}
+					<Text variant="heading">{pro.businessName}</Text>
+					{NO_BREAK_SPACE}
 					<Icon name="shield-checkmark" size={15} color="success" />
 				</Text>
 				<RatingLine pro={pro} />
