@@ -1,3 +1,14 @@
+/* A desktop window shows the app at a phone's width. The transform also confines dialogs. */
+html {
+	max-width: 430px;
+	margin: auto;
+	background: #2b3345;
+}
+
+body {
+	transform: translateZ(0);
+}
+
 /* The closest desktop fonts to the phones' system fonts. Icons set their own family. */
 [dir]:not([style*="Ionicons"]),
 input,

@@ -1,8 +1,8 @@
 import { StatusBar } from "expo-status-bar";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Gallery as ZoomGallery } from "react-native-zoom-toolkit";
 
 import { IconButton } from "../../components/Button";
@@ -26,7 +26,7 @@ export const MediaViewerScreen = ({ route }) => {
 	const { video } = useAdapters();
 	const { api } = useUserScope();
 	const { top } = useSafeAreaInsets();
-	const { width, height } = useWindowDimensions();
+	const { width, height } = useSafeAreaFrame();
 	const galleryRef = useRef(null);
 	const [currentIndex, setCurrentIndex] = useState(initialIndex);
 	const { caption, proId } = items[currentIndex];

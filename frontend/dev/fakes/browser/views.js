@@ -1,9 +1,10 @@
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { lightPalette as colors } from "../../../theme/colors";
 
 export const BrowserPager = ({ pageKeys, renderPage, onIndexChange }) => {
-	const { width } = useWindowDimensions();
+	const { width } = useSafeAreaFrame();
 	return (
 		<ScrollView
 			horizontal
