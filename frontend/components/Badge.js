@@ -30,7 +30,7 @@ export const CountBadge = ({ count, style }) => {
 	if (!count) return null;
 	return (
 		<View style={[styles.count, { backgroundColor: colors.primary }, style]}>
-			<Text variant="badge" color="onPrimary" maxFontSizeMultiplier={1.2}>
+			<Text variant="badge" color="onPrimary" hasLimitedSpace>
 				{count}
 			</Text>
 		</View>

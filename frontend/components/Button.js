@@ -83,7 +83,7 @@ export const IconButton = ({
 		>
 			<Icon name={icon} size={22} color={foreground} />
 			{showsLabel ? (
-				<Text variant="label" color={foreground} maxFontSizeMultiplier={1.3}>
+				<Text variant="label" color={foreground} hasLimitedSpace>
 					{label}
 				</Text>
 			) : null}
@@ -97,6 +97,7 @@ export const TextButton = ({
 	icon,
 	color = "primaryText",
 	isSmall,
+	hasLimitedSpace,
 	style,
 	onPress,
 	...props
@@ -109,7 +110,12 @@ export const TextButton = ({
 		{...props}
 	>
 		{icon ? <Icon name={icon} size={16} color={color} /> : null}
-		<Text variant="label" color={color} style={isSmall && styles.smallLabel}>
+		<Text
+			hasLimitedSpace={hasLimitedSpace}
+			variant="label"
+			color={color}
+			style={isSmall && styles.smallLabel}
+		>
 			{label}
 		</Text>
 	</Touchable>

@@ -41,7 +41,11 @@ export const ListRow = ({
 						</Row>
 					) : null}
 				</Column>
-				{value ? <Caption numberOfLines={1}>{value}</Caption> : null}
+				{value ? (
+					<Caption hasLimitedSpace numberOfLines={1}>
+						{value}
+					</Caption>
+				) : null}
 				{isLoading ? <ActivityIndicator /> : (trailing ?? chevron)}
 			</Container>
 			{accessory ? <View style={styles.accessory}>{accessory}</View> : null}

@@ -87,10 +87,18 @@ export const FormScreen = ({
 			>
 				<TextButton
 					label={t("common.cancel")}
+					hasLimitedSpace
 					style={styles.titleBarSide}
 					onPress={navigation.goBack}
 				/>
-				<Text variant="heading" role="heading" align="center" flex={1} numberOfLines={2}>
+				<Text
+					variant="heading"
+					role="heading"
+					align="center"
+					flex={1}
+					hasLimitedSpace
+					numberOfLines={2}
+				>
 					{title}
 				</Text>
 				<View style={styles.titleBarSide} />

@@ -25,10 +25,12 @@ export const VehicleCard = ({ vehicle, nextReminder }) => {
 			onPress={() => navigation.navigate("VehicleDetail", getVehicleScope(vehicle))}
 		>
 			<Row>
-				<Text variant="heading" flex={1} numberOfLines={2}>
+				<Text variant="heading" flex={1} numberOfLines={3}>
 					{formatVehicleTitle(vehicle)}
 				</Text>
-				<Caption>{formatDistance(vehicle.latestMileage, vehicle.mileageUnit)}</Caption>
+				<Caption hasLimitedSpace>
+					{formatDistance(vehicle.latestMileage, vehicle.mileageUnit)}
+				</Caption>
 			</Row>
 			<Row wrap>
 				{nextReminder ? (

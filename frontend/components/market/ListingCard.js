@@ -34,10 +34,12 @@ export const ListingCard = ({ listing }) => {
 			>
 				<Column gap={2}>
 					<Row align="flex-start" gap={12}>
-						<Text variant="heading" flex={1} numberOfLines={2}>
+						<Text variant="heading" flex={1} numberOfLines={3}>
 							{listing.title}
 						</Text>
-						<Text variant="heading">{formatMoney(listing.price, listing.currency)}</Text>
+						<Text variant="heading" hasLimitedSpace>
+							{formatMoney(listing.price, listing.currency)}
+						</Text>
 					</Row>
 					<Caption>
 						{joinDetails(...details, getCountryName(listing.country, i18n.language))}

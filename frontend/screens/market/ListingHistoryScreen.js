@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
 import { IdentityNote, VerifiedBadge } from "../../components/garage/VerifiedBadge";
-import { Column } from "../../components/Layout";
+import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
@@ -28,13 +28,15 @@ export const ListingHistoryScreen = ({ navigation, route }) => {
 				isOwn={listing.isOwn && !entry.verified}
 			/>
 			{entry.verified ? (
-				<Column align="flex-start">
+				<Column>
 					<Touchable
 						hitSlop={10}
 						disabled={!entry.proId}
 						onPress={() => navigation.push("ProProfile", { proId: entry.proId })}
 					>
-						<VerifiedBadge entry={entry} />
+						<Row>
+							<VerifiedBadge entry={entry} />
+						</Row>
 					</Touchable>
 					<IdentityNote entry={entry} vehicle={listing} />
 				</Column>
