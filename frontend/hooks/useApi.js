@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-quer
 import { useUserScope } from "../context/SessionContext";
 import { PERSISTED_QUERY } from "../services/resultCache";
 
-const flattenPages = data => data.pages.flatMap(page => page.items);
+export const flattenPages = data => data.pages.flatMap(page => page.items);
 
 export const selectItems = list => list.items;
 

@@ -1,7 +1,7 @@
 import { useMutation, useMutationState, useQueryClient } from "@tanstack/react-query";
 
 import { useShowError } from "./useAction";
-import { usePagedQuery } from "./useApi";
+import { flattenPages, usePagedQuery } from "./useApi";
 import { useServices } from "../context/ServicesContext";
 import { useSession } from "../context/SessionContext";
 import { PERSISTED_QUERY } from "../services/resultCache";
@@ -14,8 +14,7 @@ export const useFavorites = targetType => {
 		path: "/me/favorites",
 		params: { targetType },
 		enabled: Boolean(user),
-		select: ({ pages }) =>
-			pages.flatMap(page => page.items).flatMap(favorite => favorite[targetType] ?? []),
+		select: data => flattenPages(data).flatMap(favorite => favorite[targetType] ?? []),
 		...PERSISTED_QUERY,
 	});
 };

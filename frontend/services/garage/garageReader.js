@@ -69,8 +69,7 @@ export const createGarageReader = ({ cache, operationStore }) => {
 
 	/** @returns {Promise<import("../api/schema").ServiceEntryPage>} */
 	const readEntries = async scope => {
-		await loadRecords("entries", scope);
-		const entries = getRecords("entries", scope);
+		const entries = await loadRecords("entries", scope);
 		const attachedDocuments = entries.flatMap(entry => entry.attachments ?? []);
 		await cache.restorePage(getCollection("documents", scope));
 		const knownDocuments = [...attachedDocuments, ...getPage("documents", scope).items];

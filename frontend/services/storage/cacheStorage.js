@@ -73,7 +73,7 @@ export const createCacheStorage = userId => {
 		/** Deletes the cache, and ignores later writes from requests that are still running. */
 		clearValues: () => {
 			isCleared = true;
-			return runExclusively(() => removePrefix(getCachePrefix(userId)));
+			return runExclusively(() => removePrefix(userPrefix));
 		},
 	};
 };
